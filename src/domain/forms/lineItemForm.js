@@ -1,0 +1,99 @@
+import { formatAmount } from '../../utils/money.js';
+import { formatInteger } from '../../utils/quantity.js';
+import { MAX_UNIT_VALUE_MINOR } from '../limits.js';
+import { isLineTotalOverLimit } from '../lineItems.js';
+import { RULE_MESSAGES } from '../ruleError.js';
+import {
+  collectResults,
+  parseMoneyField,
+  parseOptionalTextField,
+  parseQuantityField,
+  parseTextField,
+} from './fields.js';
+
+export const QUANTITY_NAMES = ['qtyShipped', 'qtyReceived', 'qtyRejected'];
+const UNIT_VALUE_MESSAGES = {
+  tooManyDecimals: 'Use two decimals at most. Enter a per-case price, or set the estimate by hand.',
+};
+
+export function buildNewLineValues(claim) {
+  return {
+    description: '',
+    sku: '',
+    condition: claim.type === 'disputed' ? 'damaged' : claim.type,
+    qtyShipped: '',
+    qtyReceived: '',
+    isReceivedCustom: false,
+    qtyRejected: '',
+    unitValueMinor: '',
+    resolved: false,
+  };
+}
+
+export function buildLineValues(lineItem, decimalSeparator) {
+  return {
+    description: lineItem.description,
+    sku: lineItem.sku ?? '',
+    condition: lineItem.condition,
+    qtyShipped: String(lineItem.qtyShipped),
+    qtyReceived: String(lineItem.qtyReceived),
+    isReceivedCustom: lineItem.qtyReceived !== lineItem.qtyShipped,
+    qtyRejected: String(lineItem.qtyRejected),
+    unitValueMinor: formatAmount(lineItem.unitValueMinor, decimalSeparator),
+    resolved: lineItem.resolved,
+  };
+}
+
+/** Until the user edits it, Received follows Shipped, except on a short line. */
+export function deriveReceivedText({ condition, qtyShipped, qtyReceived, isReceivedCustom }) {
+  if (isReceivedCustom) return qtyReceived;
+  return condition === 'short' ? '' : qtyShipped;
+}
+
+export function hasValidQuantities(errors) {
+  return QUANTITY_NAMES.every((name) => !errors[name]);
+}
+
+export function hasValidAmounts(errors) {
+  return hasValidQuantities(errors) && !errors.unitValueMinor;
+}
+
+/** An unparsed quantity is undefined, so each comparison with it is false. */
+function validateQuantities({ condition, qtyShipped, qtyReceived, qtyRejected }) {
+  const errors = {};
+  if (qtyReceived > qtyShipped) {
+    errors.qtyReceived = `Received can’t be more than the ${formatInteger(qtyShipped)} shipped.`;
+  } else if (condition === 'short' && qtyReceived >= qtyShipped) {
+    errors.qtyReceived = 'On a short line, Received must be less than Shipped.';
+  }
+  if (qtyRejected > qtyReceived) {
+    errors.qtyRejected = `Rejected can’t be more than the ${formatInteger(qtyReceived)} received.`;
+  }
+  return errors;
+}
+
+export function validateLineForm(values, { decimalSeparator, otherLineItems }) {
+  const { fields, errors } = collectResults({
+    description: parseTextField(values.description),
+    sku: parseOptionalTextField(values.sku),
+    condition: { value: values.condition },
+    qtyShipped: parseQuantityField(values.qtyShipped, 'Shipped'),
+    qtyReceived: parseQuantityField(values.qtyReceived, 'Received'),
+    qtyRejected: parseQuantityField(values.qtyRejected.trim() || '0', 'Rejected'),
+    unitValueMinor: parseMoneyField(values.unitValueMinor, {
+      decimalSeparator,
+      maxAmountMinor: MAX_UNIT_VALUE_MINOR,
+      messages: UNIT_VALUE_MESSAGES,
+    }),
+    resolved: { value: values.resolved },
+  });
+
+  if (fields.description === '' && fields.sku === null) {
+    errors.description = 'Enter a description or a SKU.';
+  }
+  Object.assign(errors, validateQuantities(fields));
+  if (hasValidAmounts(errors) && isLineTotalOverLimit([...otherLineItems, fields])) {
+    errors.unitValueMinor = RULE_MESSAGES.lineTotalLimit;
+  }
+  return { fields, errors };
+}

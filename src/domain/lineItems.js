@@ -1,0 +1,75 @@
+import { MAX_AMOUNT_MINOR } from '../utils/money.js';
+import { findRecord, removeRecord } from '../utils/records.js';
+import { normalizeIdentifier, normalizeText } from '../utils/text.js';
+import { getChildRecord, getNextSortOrder, putChildRecord } from './childRecords.js';
+import { MAX_LINE_ITEM_COUNT } from './limits.js';
+import { RuleError } from './ruleError.js';
+import { sumLineValues } from './value.js';
+
+export const CONDITION_LABELS = { damaged: 'Damaged', short: 'Short', rejected: 'Rejected' };
+
+export function getLineName(lineItem) {
+  return lineItem.description || `SKU ${lineItem.sku}`;
+}
+
+/** Resolved lines count too, so that reopening one cannot exceed the limit. */
+export function isLineTotalOverLimit(lineItems) {
+  return sumLineValues(lineItems) > MAX_AMOUNT_MINOR;
+}
+
+function putLineItem(claim, lineItem) {
+  const lineItems = putChildRecord(claim.lineItems, lineItem);
+  if (lineItems.length > MAX_LINE_ITEM_COUNT) {
+    throw new RuleError('lineItemLimit', { lineItemCount: lineItems.length });
+  }
+  if (isLineTotalOverLimit(lineItems)) {
+    throw new RuleError('lineTotalLimit', { totalMinor: sumLineValues(lineItems) });
+  }
+  return { ...claim, lineItems };
+}
+
+export function addLineItem(claim, lineItemId, fields) {
+  const sortOrder = getNextSortOrder(claim.lineItems);
+  return putLineItem(claim, { ...fields, id: lineItemId, claimId: claim.id, sortOrder });
+}
+
+export function updateLineItem(claim, lineItemId, fields) {
+  return putLineItem(claim, { ...getChildRecord(claim.lineItems, lineItemId), ...fields });
+}
+
+export function removeLineItem(claim, lineItemId) {
+  return { ...claim, lineItems: removeRecord(claim.lineItems, lineItemId) };
+}
+
+export function restoreLineItem(claim, lineItem) {
+  return findRecord(claim.lineItems, lineItem.id) ? claim : putLineItem(claim, lineItem);
+}
+
+function isSameProduct(left, right) {
+  return (
+    normalizeText(left.description) === normalizeText(right.description) &&
+    normalizeIdentifier(left.sku ?? '') === normalizeIdentifier(right.sku ?? '')
+  );
+}
+
+/**
+ * A line counts one condition. Returns the fields of a second line for the units that `lineItem`
+ * records but does not count, or null if there are none or one of `otherLineItems` covers them.
+ */
+export function buildComplementaryLine(lineItem, otherLineItems) {
+  const isShort = lineItem.condition === 'short';
+  const unitCount = isShort ? lineItem.qtyRejected : lineItem.qtyShipped - lineItem.qtyReceived;
+  const isCovered = otherLineItems.some(
+    (other) => (other.condition === 'short') !== isShort && isSameProduct(other, lineItem),
+  );
+  if (unitCount === 0 || isCovered) return null;
+
+  return {
+    ...lineItem,
+    condition: isShort ? 'damaged' : 'short',
+    qtyShipped: unitCount,
+    qtyReceived: isShort ? unitCount : 0,
+    qtyRejected: isShort ? unitCount : 0,
+    resolved: false,
+  };
+}
