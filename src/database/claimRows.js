@@ -1,0 +1,48 @@
+// Maps between a claim, with its nested arrays, and the rows of three tables.
+import { diffRecords } from '../utils/records.js';
+import { CLAIMS, EVIDENCE_ITEMS, LINE_ITEMS, writeRows } from './tables.js';
+
+/** `selection` is the SQL that follows `FROM claims`, and `parameters` are its bound values. */
+export async function readClaimRows(database, selection, parameters) {
+  const readChildRows = (table) =>
+    database.getAllAsync(
+      `${table.selectSql} WHERE claim_id IN (SELECT id FROM claims ${selection})
+       ORDER BY claim_id, sort_order`,
+      parameters,
+    );
+
+  const claims = await database.getAllAsync(`${CLAIMS.selectSql} ${selection}`, parameters);
+  const claimById = new Map();
+  for (const claim of claims) {
+    claim.archived = claim.archived === 1;
+    claim.lineItems = [];
+    claim.evidenceItems = [];
+    claimById.set(claim.id, claim);
+  }
+  for (const lineItem of await readChildRows(LINE_ITEMS)) {
+    lineItem.resolved = lineItem.resolved === 1;
+    claimById.get(lineItem.claimId).lineItems.push(lineItem);
+  }
+  for (const evidenceItem of await readChildRows(EVIDENCE_ITEMS)) {
+    evidenceItem.required = evidenceItem.required === 1;
+    claimById.get(evidenceItem.claimId).evidenceItems.push(evidenceItem);
+  }
+  return claims;
+}
+
+async function writeChildRows(database, table, previousRecords, records) {
+  const { added, updated, removed } = diffRecords(previousRecords, records);
+  for (const { claimId, id } of removed) {
+    const sql = `DELETE FROM ${table.name} WHERE claim_id = ? AND id = ?`;
+    await database.runAsync(sql, [claimId, id]);
+  }
+  await writeRows(database, table, [...added, ...updated.map(({ current }) => current)]);
+}
+
+/** Writes the claim row, and only those child rows that differ from `previousClaim`. */
+export async function writeClaimRows(database, previousClaim, claim) {
+  const { lineItems = [], evidenceItems = [] } = previousClaim ?? {};
+  await writeRows(database, CLAIMS, [claim]);
+  await writeChildRows(database, LINE_ITEMS, lineItems, claim.lineItems);
+  await writeChildRows(database, EVIDENCE_ITEMS, evidenceItems, claim.evidenceItems);
+}

@@ -1,0 +1,76 @@
+// Entry N upgrades format version N to N + 1. A released entry never changes: append another.
+export const MIGRATIONS = [
+  [
+    `CREATE TABLE claims (
+      id TEXT PRIMARY KEY NOT NULL,
+      type TEXT NOT NULL,
+      vendor TEXT NOT NULL,
+      carrier TEXT NOT NULL,
+      pro_number TEXT NOT NULL,
+      bol_number TEXT NOT NULL,
+      delivery_date TEXT NOT NULL,
+      due_date TEXT NOT NULL,
+      receiver TEXT NOT NULL,
+      location TEXT NOT NULL,
+      carrier_contact TEXT NOT NULL,
+      status TEXT NOT NULL,
+      next_action TEXT,
+      next_action_date TEXT,
+      notes TEXT NOT NULL,
+      estimated_value_override_minor INTEGER,
+      archived INTEGER NOT NULL,
+      created_at TEXT NOT NULL,
+      updated_at TEXT NOT NULL,
+      filed_at TEXT
+    ) STRICT`,
+    'CREATE INDEX claims_by_status ON claims (archived, status, id)',
+    `CREATE TABLE line_items (
+      claim_id TEXT NOT NULL REFERENCES claims (id) ON DELETE CASCADE,
+      id TEXT NOT NULL,
+      description TEXT NOT NULL,
+      sku TEXT,
+      condition TEXT NOT NULL,
+      qty_shipped INTEGER NOT NULL,
+      qty_received INTEGER NOT NULL,
+      qty_rejected INTEGER NOT NULL,
+      unit_value_minor INTEGER NOT NULL,
+      resolved INTEGER NOT NULL,
+      sort_order INTEGER NOT NULL,
+      PRIMARY KEY (claim_id, id)
+    ) STRICT, WITHOUT ROWID`,
+    `CREATE TABLE evidence_items (
+      claim_id TEXT NOT NULL REFERENCES claims (id) ON DELETE CASCADE,
+      id TEXT NOT NULL,
+      label TEXT NOT NULL,
+      required INTEGER NOT NULL,
+      state TEXT NOT NULL,
+      reference TEXT,
+      sort_order INTEGER NOT NULL,
+      PRIMARY KEY (claim_id, id)
+    ) STRICT, WITHOUT ROWID`,
+    `CREATE TABLE activity_entries (
+      sequence INTEGER PRIMARY KEY,
+      id TEXT NOT NULL,
+      claim_id TEXT NOT NULL REFERENCES claims (id) ON DELETE CASCADE,
+      at TEXT NOT NULL,
+      kind TEXT NOT NULL,
+      detail TEXT NOT NULL
+    ) STRICT`,
+    'CREATE INDEX activity_entries_by_claim ON activity_entries (claim_id)',
+    `CREATE TABLE settings (
+      id INTEGER PRIMARY KEY CHECK (id = 1),
+      default_window_days INTEGER NOT NULL,
+      risk_threshold_days INTEGER NOT NULL,
+      currency TEXT NOT NULL,
+      company_name TEXT NOT NULL,
+      packet_header TEXT NOT NULL,
+      default_receiver TEXT NOT NULL,
+      default_location TEXT NOT NULL,
+      disclaimer TEXT NOT NULL
+    ) STRICT`,
+    `CREATE TABLE claim_draft (
+      id INTEGER PRIMARY KEY CHECK (id = 1),
+      values_json TEXT NOT NULL
+    ) STRICT`,
+  ],
+];

@@ -1,0 +1,121 @@
+import { createSerialQueue } from '../utils/async.js';
+import { readClaimRows, writeClaimRows } from './claimRows.js';
+import { classifyError, prepareDatabase, runTransaction } from './connection.js';
+import { ACTIVITY_ENTRIES, buildPlaceholders, CLAIM_DRAFT, SETTINGS, writeRows } from './tables.js';
+
+const SINGLE_ROW_ID = 1;
+const DELETE_DRAFT_SQL = 'DELETE FROM claim_draft';
+
+function buildActiveCondition(activeStatuses) {
+  return `(archived = 0 AND status IN ${buildPlaceholders(activeStatuses.length)})`;
+}
+
+/**
+ * Stores records and holds no claim rule. `openDatabase` resolves to an expo-sqlite connection and
+ * is called on first use. Every read and write shares one queue, because statements of overlapping
+ * transactions would otherwise interleave on the single connection.
+ */
+export function createSqliteRepository(openDatabase) {
+  const enqueueTask = createSerialQueue();
+  let database = null;
+  let isPrepared = false;
+
+  function runQuery(task) {
+    return enqueueTask(async () => {
+      try {
+        database ??= await openDatabase();
+        if (!isPrepared) await prepareDatabase(database);
+        isPrepared = true;
+        return await task();
+      } catch (error) {
+        throw classifyError(error);
+      }
+    });
+  }
+
+  const runWrite = (task) => runQuery(() => runTransaction(database, task));
+
+  return {
+    /** Reads the unarchived claims that have one of `activeStatuses`. */
+    readActiveClaims: (activeStatuses) =>
+      runQuery(() =>
+        readClaimRows(database, `WHERE ${buildActiveCondition(activeStatuses)}`, activeStatuses),
+      ),
+
+    /** Reads up to `limit` of all other claims, in id order, starting after `afterId`. */
+    readHistoryClaims: (activeStatuses, { afterId, limit }) =>
+      runQuery(() =>
+        readClaimRows(
+          database,
+          `WHERE id > ? AND NOT ${buildActiveCondition(activeStatuses)} ORDER BY id LIMIT ?`,
+          [afterId, ...activeStatuses, limit],
+        ),
+      ),
+
+    hasHistoryClaims: (activeStatuses) =>
+      runQuery(async () => {
+        const sql = `SELECT 1 FROM claims WHERE NOT ${buildActiveCondition(activeStatuses)} LIMIT 1`;
+        return (await database.getFirstAsync(sql, activeStatuses)) !== null;
+      }),
+
+    /** `previousClaim` is the stored version, or null for a new claim. */
+    writeClaim: ({ previousClaim, claim, activityEntries, shouldDeleteDraft = false }) =>
+      runWrite(async () => {
+        await writeClaimRows(database, previousClaim, claim);
+        await writeRows(database, ACTIVITY_ENTRIES, activityEntries);
+        if (shouldDeleteDraft) await database.runAsync(DELETE_DRAFT_SQL);
+      }),
+
+    deleteClaim: (claimId) =>
+      runWrite(() => database.runAsync('DELETE FROM claims WHERE id = ?', [claimId])),
+
+    /** Newest entry first. */
+    readActivity: (claimId) =>
+      runQuery(() =>
+        database.getAllAsync(
+          `${ACTIVITY_ENTRIES.selectSql} WHERE claim_id = ? ORDER BY sequence DESC`,
+          [claimId],
+        ),
+      ),
+
+    writeActivity: (activityEntries) =>
+      runWrite(() => writeRows(database, ACTIVITY_ENTRIES, activityEntries)),
+
+    /** Resolves to null until settings have been written. */
+    readSettings: () =>
+      runQuery(async () => {
+        const settings = await database.getFirstAsync(SETTINGS.selectSql);
+        if (settings) delete settings.id;
+        return settings;
+      }),
+
+    writeSettings: (settings) =>
+      runWrite(() => writeRows(database, SETTINGS, [{ ...settings, id: SINGLE_ROW_ID }])),
+
+    readDraft: () =>
+      runQuery(async () => {
+        const row = await database.getFirstAsync(CLAIM_DRAFT.selectSql);
+        return row && JSON.parse(row.valuesJson);
+      }),
+
+    /** Null deletes the draft. */
+    writeDraft: (values) =>
+      runWrite(() =>
+        values
+          ? writeRows(database, CLAIM_DRAFT, [
+              { id: SINGLE_ROW_ID, valuesJson: JSON.stringify(values) },
+            ])
+          : database.runAsync(DELETE_DRAFT_SQL),
+      ),
+
+    async deleteAllData() {
+      await runWrite(async () => {
+        await database.runAsync('DELETE FROM claims');
+        await database.runAsync('DELETE FROM settings');
+        await database.runAsync(DELETE_DRAFT_SQL);
+      });
+      // The deletion stands if VACUUM fails: secure_delete has already zeroed the content.
+      await runQuery(() => database.execAsync('VACUUM')).catch(() => {});
+    },
+  };
+}

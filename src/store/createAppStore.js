@@ -1,0 +1,40 @@
+import { createStore } from 'zustand/vanilla';
+import { createSerialQueue } from '../utils/async.js';
+import { createClaimActions } from './claimActions.js';
+import { createDraftActions } from './draftActions.js';
+import { createLoadActions } from './loadActions.js';
+import { EMPTY_STATE } from './state.js';
+
+/** Returns `{ store, actions }`: the in-memory state, and the only functions that change it. */
+export function createAppStore({ repository, generateId, getCurrentTime }) {
+  const store = createStore(() => ({ ...EMPTY_STATE, startupStatus: 'loading' }));
+  const enqueueAction = createSerialQueue();
+  const services = { store, repository, enqueueAction, generateId, getCurrentTime };
+  const { cancelDraftWrite, ...draftActions } = createDraftActions(services);
+
+  const actions = {
+    ...createLoadActions(services),
+    ...createClaimActions({ ...services, cancelDraftWrite }),
+    ...draftActions,
+
+    setListOptions(options) {
+      store.setState((state) => ({ listOptions: { ...state.listOptions, ...options } }));
+    },
+
+    updateSettings: (fields) =>
+      enqueueAction(async () => {
+        const settings = { ...store.getState().settings, ...fields };
+        await repository.writeSettings(settings);
+        store.setState({ settings });
+      }),
+
+    deleteAllData() {
+      cancelDraftWrite();
+      return enqueueAction(async () => {
+        await repository.deleteAllData();
+        store.setState(EMPTY_STATE);
+      });
+    },
+  };
+  return { store, actions };
+}

@@ -1,0 +1,58 @@
+// Claims are held in two arrays, so that the cost of editing an active claim and of recomputing
+// the Board does not grow with the history.
+import { DEFAULT_LIST_OPTIONS } from '../domain/claimList.js';
+import { DEFAULT_SETTINGS } from '../domain/settings.js';
+import { isActive } from '../domain/status.js';
+import { findRecord, removeRecord, upsertRecord } from '../utils/records.js';
+
+/** The state of an open, empty database. Each status is `loading`, `loaded` or `failed`. */
+export const EMPTY_STATE = {
+  startupStatus: 'loaded',
+  startupErrorCode: null,
+  historyStatus: 'loaded',
+  activeClaims: [],
+  historyClaims: [],
+  settings: DEFAULT_SETTINGS,
+  draft: null,
+  listOptions: DEFAULT_LIST_OPTIONS,
+  // Incremented by each write of activity entries, which are read on demand.
+  activityRevision: 0,
+};
+
+export function selectClaim(state, claimId) {
+  return findRecord(state.activeClaims, claimId) ?? findRecord(state.historyClaims, claimId);
+}
+
+export function combineClaims({ activeClaims, historyClaims }) {
+  return activeClaims.concat(historyClaims);
+}
+
+/** The history is `loading` or `failed` only if the database holds a history claim. */
+export function hasAnyClaim(state) {
+  return (
+    state.activeClaims.length > 0 ||
+    state.historyClaims.length > 0 ||
+    state.historyStatus !== 'loaded'
+  );
+}
+
+function getArrayName(claim) {
+  return isActive(claim) ? 'activeClaims' : 'historyClaims';
+}
+
+/** Returns the state patch that removes `claim`. */
+export function buildRemovalPatch(state, claim) {
+  const arrayName = getArrayName(claim);
+  return { [arrayName]: removeRecord(state[arrayName], claim.id) };
+}
+
+/** Returns the state patch that replaces `previousClaim`, which may be null, with `claim`. */
+export function buildClaimPatch(state, previousClaim, claim) {
+  const arrayName = getArrayName(claim);
+  const isMoved = previousClaim && getArrayName(previousClaim) !== arrayName;
+  return {
+    ...(isMoved && buildRemovalPatch(state, previousClaim)),
+    [arrayName]: upsertRecord(state[arrayName], claim),
+    activityRevision: state.activityRevision + 1,
+  };
+}
