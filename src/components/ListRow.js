@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../theme/index.js';
+import { joinText } from '../utils/text.js';
+import AppText from './AppText.js';
+import Icon from './Icon.js';
+import TouchTarget from './TouchTarget.js';
+import WrapRow from './WrapRow.js';
+
+/**
+ * `subtitle` is plain text, and `children` are richer content below the title. `value` sits beside
+ * the text and moves below it when it does not fit. Without `onPress` the row is static.
+ */
+export default function ListRow({
+  leading,
+  title,
+  titleColor,
+  titleLineCount = 3,
+  subtitle,
+  value,
+  hasChevron = false,
+  label = joinText([title, subtitle], ', '),
+  style,
+  children,
+  ...pressableProps
+}) {
+  const content = (
+    <>
+      {leading}
+      <WrapRow isSpread rowGap={spacing.xxs} style={styles.main}>
+        <View style={styles.text}>
+          {title && (
+            <AppText variant="strong" color={titleColor} numberOfLines={titleLineCount}>
+              {title}
+            </AppText>
+          )}
+          {subtitle && (
+            <AppText variant="caption" numberOfLines={3}>
+              {subtitle}
+            </AppText>
+          )}
+          {children}
+        </View>
+        {value}
+      </WrapRow>
+      {hasChevron && <Icon name="chevron-forward" size={18} color={colors.placeholder} />}
+    </>
+  );
+
+  if (!pressableProps.onPress) return <View style={[styles.row, style]}>{content}</View>;
+  return (
+    <TouchTarget label={label} style={[styles.row, style]} {...pressableProps}>
+      {content}
+    </TouchTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 52,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  main: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', gap: spacing.xxs },
+});

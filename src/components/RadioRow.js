@@ -1,0 +1,23 @@
+import { colors } from '../theme/index.js';
+import Icon from './Icon.js';
+import ListRow from './ListRow.js';
+
+export default function RadioRow({ isSelected, disabled = false, ...props }) {
+  const radioIcon = isSelected ? 'radio-button-on' : 'radio-button-off';
+  return (
+    <ListRow
+      role="radio"
+      aria-checked={isSelected}
+      disabled={disabled}
+      titleColor={disabled ? colors.placeholder : undefined}
+      leading={
+        <Icon
+          name={disabled ? 'lock-closed' : radioIcon}
+          size={22}
+          color={isSelected ? colors.primary : colors.placeholder}
+        />
+      }
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../theme/index.js';
+import AppText from '../AppText.js';
+import Icon from '../Icon.js';
+import TouchTarget from '../TouchTarget.js';
+import WrapRow from '../WrapRow.js';
+
+/**
+ * One-tap values below a field. Each of `choices` has a `text` and is passed to `onChoose`. With
+ * `isScrollable` the chips stay on one line; otherwise they wrap.
+ */
+export default function ChoiceChips({ icon, choices, isScrollable = false, onChoose }) {
+  if (choices.length === 0) return null;
+
+  const chips = choices.map((choice) => (
+    <TouchTarget key={choice.text} label={choice.text} onPress={() => onChoose(choice)}>
+      <View style={styles.chip}>
+        {icon && <Icon name={icon} size={17} color={colors.primary} />}
+        <AppText variant="label" color={colors.primary} numberOfLines={1}>
+          {choice.text}
+        </AppText>
+      </View>
+    </TouchTarget>
+  ));
+
+  if (!isScrollable) {
+    return (
+      <WrapRow gap={spacing.sm} rowGap={0}>
+        {chips}
+      </WrapRow>
+    );
+  }
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Extends through the card's padding, so that chips scroll to its edge.
+  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  scrollerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    maxWidth: 280,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 9,
+    backgroundColor: colors.primaryWash,
+    borderRadius: radii.pill,
+  },
+});

@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/index.js';
+import AppText from '../AppText.js';
+import FieldMessage from './FieldMessage.js';
+
+/** The label above a control, and its error or hint below. The control has its own aria-label. */
+export default function FieldFrame({ ref, label, isRequired = false, error, hint, children }) {
+  return (
+    <View ref={ref} collapsable={false} style={styles.frame}>
+      <AppText variant="label" aria-hidden>
+        {isRequired ? `${label} *` : label}
+      </AppText>
+      {children}
+      {error && <FieldMessage message={error} />}
+      {!error && hint && <AppText variant="caption">{hint}</AppText>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: spacing.xs },
+});

@@ -1,0 +1,73 @@
+export const colors = {
+  topBar: '#2d3e50',
+  topBarSecondaryText: '#cbd5e1',
+  primary: '#2563eb',
+  primaryWash: '#eff6ff',
+  primaryWashBorder: '#bfdbfe',
+  page: '#f8fafc',
+  surface: '#ffffff',
+  text: '#1e293b',
+  secondaryText: '#475569',
+  placeholder: '#64748b',
+  inverseText: '#ffffff',
+  divider: '#e2e8f0',
+  outline: '#cbd5e1',
+  fieldBorder: '#8492a6',
+  progress: '#059669',
+  danger: '#b91c1c',
+  dangerOutline: '#fecaca',
+  warning: '#b45309',
+  success: '#047857',
+  backdrop: 'rgba(15, 23, 42, 0.55)',
+};
+
+/** `text` on `tint` is a chip or a banner; `emphasis` is text on white; `edge` marks a card. */
+export const tones = {
+  danger: { text: '#b91c1c', tint: '#fee2e2', emphasis: colors.danger, edge: '#dc2626' },
+  warning: { text: '#92400e', tint: '#fef3c7', emphasis: colors.warning, edge: '#f59e0b' },
+  success: { text: '#065f46', tint: '#d1fae5', emphasis: colors.success, edge: colors.progress },
+  info: { text: '#1e40af', tint: '#dbeafe', emphasis: colors.primary, edge: colors.primary },
+  neutral: { text: '#475569', tint: '#f1f5f9', emphasis: colors.text, edge: colors.primary },
+};
+
+export const shadows = {
+  card: '0 1px 2px rgba(15, 23, 42, 0.05)',
+  floating: '0 6px 16px rgba(15, 23, 42, 0.25)',
+};
+
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
+export const radii = { field: 8, button: 10, card: 16, sheet: 20, pill: 999 };
+export const sizes = { touchTarget: 48, topBar: 52, tabBar: 58, floatingClearance: 88 };
+
+/** Centers a block and limits its width on a tablet. */
+export const contentColumn = { width: '100%', maxWidth: 640, alignSelf: 'center' };
+
+/** Text of this size or more is already large, so the system font scale enlarges it less. */
+export const DISPLAY_FONT_SIZE = 20;
+export const MAX_DISPLAY_FONT_SCALE = 1.25;
+
+const tabularFigures = { fontVariant: ['tabular-nums'] };
+
+export const typography = {
+  countdown: { fontSize: 34, lineHeight: 40, fontWeight: '700' },
+  metric: { fontSize: 26, lineHeight: 32, fontWeight: '700', ...tabularFigures },
+  title: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
+  subtitle: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
+  heading: { fontSize: 16, lineHeight: 22, fontWeight: '700' },
+  amount: { fontSize: 16, lineHeight: 22, fontWeight: '700', ...tabularFigures },
+  strong: { fontSize: 16, lineHeight: 22, fontWeight: '500' },
+  body: { fontSize: 16, lineHeight: 22 },
+  label: { fontSize: 14, lineHeight: 20, fontWeight: '500' },
+  detail: { fontSize: 14, lineHeight: 20 },
+  caption: { fontSize: 13, lineHeight: 18, color: colors.secondaryText },
+  captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '500' },
+  chip: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
+  overline: {
+    fontSize: 11,
+    lineHeight: 16,
+    fontWeight: '700',
+    letterSpacing: 0.6,
+    textTransform: 'uppercase',
+    color: colors.secondaryText,
+  },
+};
