@@ -1,0 +1,37 @@
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import ErrorBoundary from './src/components/ErrorBoundary.js';
+import { ConfirmationProvider } from './src/context/ConfirmationContext.js';
+import { DependenciesProvider } from './src/context/DependenciesContext.js';
+import { StoreProvider } from './src/context/StoreContext.js';
+import { ToastProvider } from './src/context/ToastContext.js';
+import { TodayProvider } from './src/context/TodayContext.js';
+import RootNavigator from './src/navigation/RootNavigator.js';
+import RenderErrorScreen from './src/screens/startup/RenderErrorScreen.js';
+import StartupGate from './src/screens/startup/StartupGate.js';
+
+export default function App({ dependencies }) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StatusBar style="light" />
+        <DependenciesProvider value={dependencies}>
+          <StoreProvider>
+            <TodayProvider>
+              <ToastProvider>
+                <ErrorBoundary Fallback={RenderErrorScreen}>
+                  <ConfirmationProvider>
+                    <StartupGate>
+                      <RootNavigator />
+                    </StartupGate>
+                  </ConfirmationProvider>
+                </ErrorBoundary>
+              </ToastProvider>
+            </TodayProvider>
+          </StoreProvider>
+        </DependenciesProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,50 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import ActivityScreen from '../screens/activity/ActivityScreen.js';
+import ClaimDetailScreen from '../screens/claimDetail/ClaimDetailScreen.js';
+import EditClaimScreen from '../screens/claimEditor/EditClaimScreen.js';
+import NewClaimScreen from '../screens/claimEditor/NewClaimScreen.js';
+import EvidenceScreen from '../screens/evidence/EvidenceScreen.js';
+import ExportScreen from '../screens/export/ExportScreen.js';
+import LineEditorScreen from '../screens/lineEditor/LineEditorScreen.js';
+import PacketScreen from '../screens/packet/PacketScreen.js';
+import DeleteDataScreen from '../screens/settings/DeleteDataScreen.js';
+import SettingEditorScreen from '../screens/settings/SettingEditorScreen.js';
+import { colors } from '../theme/index.js';
+import TabNavigator from './TabNavigator.js';
+
+const Stack = createNativeStackNavigator();
+
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.primary,
+    background: colors.page,
+    border: colors.divider,
+  },
+};
+
+// Screens draw their own top bar, because native header buttons can miss taps on Android. The back
+// gesture is limited to the edge: on iOS 26, closing a swiped row would otherwise navigate back.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
+export default function RootNavigator() {
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="NewClaim" component={NewClaimScreen} />
+        <Stack.Screen name="EditClaim" component={EditClaimScreen} />
+        <Stack.Screen name="ClaimDetail" component={ClaimDetailScreen} />
+        <Stack.Screen name="LineEditor" component={LineEditorScreen} />
+        <Stack.Screen name="Evidence" component={EvidenceScreen} />
+        <Stack.Screen name="Activity" component={ActivityScreen} />
+        <Stack.Screen name="Packet" component={PacketScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="SettingEditor" component={SettingEditorScreen} />
+        <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

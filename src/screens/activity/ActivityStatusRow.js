@@ -1,0 +1,15 @@
+import ListRow from '../../components/ListRow.js';
+import TextButton from '../../components/TextButton.js';
+import { colors } from '../../theme/index.js';
+
+export default function ActivityStatusRow({ status, onRetry }) {
+  if (status === 'loaded') return null;
+  if (status === 'loading') return <ListRow subtitle="Loading activity…" />;
+  return (
+    <ListRow
+      title="Couldn’t read the activity."
+      titleColor={colors.danger}
+      value={<TextButton title="Try Again" onPress={onRetry} />}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText.js';
+import ListRow from '../../components/ListRow.js';
+import ToneChip from '../../components/ToneChip.js';
+import WrapRow from '../../components/WrapRow.js';
+import { useSettings } from '../../context/StoreContext.js';
+import { useToday } from '../../context/TodayContext.js';
+import { formatReference, getNextActionText, hasNextAction } from '../../domain/claim.js';
+import { describeActionDate, describeFilingAge } from '../../domain/deadline.js';
+import { listMissingProof } from '../../domain/readiness.js';
+import { calculateEstimatedValue } from '../../domain/value.js';
+import { colors, spacing } from '../../theme/index.js';
+import { formatShortDate } from '../../utils/calendarDate.js';
+import { formatMoney } from '../../utils/money.js';
+import { joinText } from '../../utils/text.js';
+import NextActionRow from '../shared/NextActionRow.js';
+import useOpenClaim from '../shared/useOpenClaim.js';
+
+const MAX_CHIP_COUNT = 6;
+
+export const BlockedClaimRow = memo(function BlockedClaimRow({ claim }) {
+  const title = joinText([claim.carrier, formatReference(claim)]);
+  const labels = listMissingProof(claim);
+  const hiddenCount = labels.length - MAX_CHIP_COUNT;
+
+  return (
+    <ListRow
+      title={title}
+      titleLineCount={2}
+      label={`${title}, missing ${labels.join(', ')}`}
+      hasChevron
+      onPress={useOpenClaim(claim.id)}
+    >
+      <WrapRow gap={6} style={styles.chips}>
+        {labels.slice(0, MAX_CHIP_COUNT).map((label) => (
+          <ToneChip key={label} text={label} tone="warning" />
+        ))}
+        {hiddenCount > 0 && <ToneChip text={`${hiddenCount} more`} />}
+      </WrapRow>
+    </ListRow>
+  );
+});
+
+export const NextActionClaimRow = memo(function NextActionClaimRow({ claim }) {
+  return (
+    <NextActionRow
+      nextAction={claim.nextAction}
+      nextActionDate={claim.nextActionDate}
+      carrier={claim.carrier}
+      onPress={useOpenClaim(claim.id)}
+    />
+  );
+});
+
+function describeFollowUp(claim, today) {
+  const { nextActionDate } = claim;
+  const { text, isLate } = describeActionDate(nextActionDate, today);
+  const dateText = isLate ? text : nextActionDate && formatShortDate(nextActionDate, today);
+  return { isLate, text: joinText([dateText, getNextActionText(claim)], ': ') };
+}
+
+export const FiledClaimRow = memo(function FiledClaimRow({ claim }) {
+  const today = useToday();
+  const valueText = formatMoney(calculateEstimatedValue(claim), useSettings().currency);
+  const subtitle = joinText([describeFilingAge(claim.filedAt, today), formatReference(claim)]);
+  const followUp = hasNextAction(claim) ? describeFollowUp(claim, today) : null;
+
+  return (
+    <ListRow
+      title={claim.carrier}
+      titleLineCount={2}
+      subtitle={subtitle}
+      value={<AppText variant="amount">{valueText}</AppText>}
+      label={joinText([claim.carrier, valueText, subtitle, followUp?.text], ', ')}
+      hasChevron
+      onPress={useOpenClaim(claim.id)}
+    >
+      {followUp && (
+        <AppText variant="captionStrong" color={followUp.isLate && colors.danger} numberOfLines={2}>
+          {followUp.text}
+        </AppText>
+      )}
+    </ListRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  chips: { marginTop: spacing.xs },
+});

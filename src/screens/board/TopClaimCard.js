@@ -1,0 +1,82 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText.js';
+import CardBand from '../../components/CardBand.js';
+import IconText from '../../components/IconText.js';
+import memoizeShallow from '../../components/memoizeShallow.js';
+import SectionCard from '../../components/SectionCard.js';
+import ToneChip from '../../components/ToneChip.js';
+import TouchTarget from '../../components/TouchTarget.js';
+import WrapRow from '../../components/WrapRow.js';
+import { useToday } from '../../context/TodayContext.js';
+import { formatCountdown } from '../../domain/deadline.js';
+import { describePacketRisk, isReady } from '../../domain/readiness.js';
+import { colors, spacing, tones } from '../../theme/index.js';
+import { formatShortDate } from '../../utils/calendarDate.js';
+import { joinText } from '../../utils/text.js';
+import ClaimHeadline from '../shared/ClaimHeadline.js';
+import { TONE_BY_RISK } from '../shared/claimTones.js';
+import useOpenClaim from '../shared/useOpenClaim.js';
+
+const RISK_LABELS = { overdue: 'Overdue', at_risk: 'At risk', ok: 'On track' };
+
+function describeReceipt({ receiver, location }) {
+  if (!receiver && !location) return 'No receiver or location recorded';
+  return joinText(['Received', receiver && `by ${receiver}`, location && `at ${location}`], ' ');
+}
+
+function TopClaimCard({ claim, deadline }) {
+  const today = useToday();
+  const openClaim = useOpenClaim(claim.id);
+  const tone = TONE_BY_RISK[deadline.risk];
+  const isPacketReady = isReady(claim);
+
+  // The card has no label of its own, so that screen readers read all of its text.
+  return (
+    <TouchTarget onPress={openClaim}>
+      <SectionCard isFlush style={styles.card}>
+        <View style={[styles.edge, { backgroundColor: tones[tone].edge }]} />
+        <View style={styles.content}>
+          <View style={styles.summary}>
+            <WrapRow isSpread rowGap={spacing.xs}>
+              <AppText variant="overline">Nearest deadline</AppText>
+              <ToneChip text={RISK_LABELS[deadline.risk]} tone={tone} />
+            </WrapRow>
+            <WrapRow isSpread rowGap={0} style={styles.countdown}>
+              <AppText variant="countdown" color={tones[tone].emphasis}>
+                {formatCountdown(deadline)}
+              </AppText>
+              <AppText variant="caption">Due {formatShortDate(claim.dueDate, today)}</AppText>
+            </WrapRow>
+            <ClaimHeadline claim={claim} />
+            <IconText
+              icon={isPacketReady ? 'checkmark-circle' : 'alert-circle'}
+              variant="label"
+              color={isPacketReady ? colors.success : colors.warning}
+            >
+              {describePacketRisk(claim)}
+            </IconText>
+          </View>
+          <CardBand>
+            <AppText variant="overline">Handoff</AppText>
+            <IconText icon="person-outline" numberOfLines={2}>
+              {describeReceipt(claim)}
+            </IconText>
+            <IconText icon="call-outline" numberOfLines={2}>
+              {claim.carrierContact || 'No carrier contact recorded'}
+            </IconText>
+          </CardBand>
+        </View>
+      </SectionCard>
+    </TouchTarget>
+  );
+}
+
+export default memoizeShallow(TopClaimCard);
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row' },
+  edge: { width: 5 },
+  content: { flex: 1 },
+  summary: { gap: spacing.sm, padding: spacing.lg },
+  countdown: { alignItems: 'baseline', marginTop: -spacing.xs },
+});

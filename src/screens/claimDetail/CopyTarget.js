@@ -1,0 +1,35 @@
+import TouchTarget from '../../components/TouchTarget.js';
+import { useDependencies } from '../../context/DependenciesContext.js';
+import { useToast } from '../../context/ToastContext.js';
+import { joinText } from '../../utils/text.js';
+
+const COPY_ACTIONS = [{ name: 'copy', label: 'Copy' }];
+
+/** Copies `text` on a long press, or through the Copy action of a screen reader. */
+export default function CopyTarget({
+  name,
+  text,
+  detail,
+  label = joinText([`${name}: ${text}`, detail], ', '),
+  ...props
+}) {
+  const { copyText } = useDependencies();
+  const { reportSuccess, reportFailure } = useToast();
+
+  function copyValue() {
+    return copyText(text).then(
+      () => reportSuccess(`${name} copied`),
+      () => reportFailure('Couldn’t copy. Try again.'),
+    );
+  }
+
+  return (
+    <TouchTarget
+      label={label}
+      accessibilityActions={COPY_ACTIONS}
+      onAccessibilityAction={copyValue}
+      onLongPress={copyValue}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText.js';
+import CardBand from '../../components/CardBand.js';
+import WrapRow from '../../components/WrapRow.js';
+import { convertToCalendarDate, formatDate } from '../../utils/calendarDate.js';
+import CopyTarget from './CopyTarget.js';
+
+function listFacts(claim) {
+  return [
+    ['PRO', claim.proNumber],
+    ['BOL', claim.bolNumber],
+    ['Vendor', claim.vendor],
+    ['Delivered', formatDate(claim.deliveryDate)],
+    ['Received by', claim.receiver],
+    ['Location', claim.location],
+    ['Filed on', claim.filedAt && formatDate(convertToCalendarDate(claim.filedAt))],
+    ['Carrier contact', claim.carrierContact],
+  ].filter(([, text]) => text);
+}
+
+export default function HeaderFacts({ claim }) {
+  return (
+    <CardBand>
+      <WrapRow rowGap={0}>
+        {listFacts(claim).map(([name, text]) => (
+          <CopyTarget key={name} name={name} text={text} style={styles.fact}>
+            <AppText variant="overline">{name}</AppText>
+            <AppText variant="strong">{text}</AppText>
+          </CopyTarget>
+        ))}
+      </WrapRow>
+      <AppText variant="caption">Press and hold a value to copy it.</AppText>
+    </CardBand>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Two columns; a value wider than its column takes the whole row.
+  fact: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
+});

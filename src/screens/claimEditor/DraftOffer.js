@@ -1,0 +1,40 @@
+import ActionButton from '../../components/ActionButton.js';
+import MessagePanel from '../../components/MessagePanel.js';
+import ScrollBody from '../../components/ScrollBody.js';
+import { useActions } from '../../context/StoreContext.js';
+import { formatReference } from '../../domain/claim.js';
+import { formatDate } from '../../utils/calendarDate.js';
+import { joinText } from '../../utils/text.js';
+import StackScreenFrame from '../shared/StackScreenFrame.js';
+import useGuardedAction from '../shared/useGuardedAction.js';
+
+const MAX_PREVIEW_LENGTH = 60;
+
+export default function DraftOffer({ draft, onContinue, onDiscarded }) {
+  const { discardDraft } = useActions();
+  const { runAction, isBusy } = useGuardedAction();
+  const summary = joinText([
+    draft.carrier.slice(0, MAX_PREVIEW_LENGTH),
+    formatReference(draft).slice(0, MAX_PREVIEW_LENGTH),
+  ]);
+
+  return (
+    <StackScreenFrame title="New Claim" isEditor>
+      <ScrollBody>
+        <MessagePanel
+          icon="document-text-outline"
+          title="You have an unsaved claim"
+          message={joinText([summary, `Delivered ${formatDate(draft.deliveryDate)}`], '\n')}
+        >
+          <ActionButton title="Continue This Claim" onPress={onContinue} />
+          <ActionButton
+            title="Discard and Start New"
+            variant="dangerOutline"
+            isBusy={isBusy}
+            onPress={() => runAction(() => discardDraft().then(onDiscarded))}
+          />
+        </MessagePanel>
+      </ScrollBody>
+    </StackScreenFrame>
+  );
+}

@@ -1,0 +1,52 @@
+import ActionButton from '../../components/ActionButton.js';
+import ScrollBody from '../../components/ScrollBody.js';
+import SectionCard from '../../components/SectionCard.js';
+import { useActions, useInitialStoreValue } from '../../context/StoreContext.js';
+import { buildClaimValues, validateClaimForm } from '../../domain/forms/claimForm.js';
+import { selectClaim } from '../../store/state.js';
+import StackScreenFrame from '../shared/StackScreenFrame.js';
+import useEditor from '../shared/useEditor.js';
+import ClaimFields from './ClaimFields.js';
+import FollowUpFields from './FollowUpFields.js';
+
+/** With the `isFollowUpOnly` route parameter it shows only the next action and the notes. */
+export default function EditClaimScreen({ navigation, route }) {
+  const { claimId, isFollowUpOnly = false } = route.params;
+  const { updateClaim } = useActions();
+  const defaultValues = useInitialStoreValue((state) =>
+    buildClaimValues(selectClaim(state, claimId), state.settings),
+  );
+  const { form, isSaving, submitForm } = useEditor({
+    defaultValues,
+    validateValues: validateClaimForm,
+  });
+
+  async function saveClaim(fields) {
+    await updateClaim(claimId, fields);
+    return () => navigation.goBack();
+  }
+
+  return (
+    <StackScreenFrame
+      title={isFollowUpOnly ? 'Follow-up' : 'Edit Claim'}
+      isEditor
+      footer={
+        <ActionButton
+          title={isFollowUpOnly ? 'Save' : 'Save Claim'}
+          isBusy={isSaving}
+          onPress={() => submitForm(saveClaim)}
+        />
+      }
+    >
+      <ScrollBody>
+        {isFollowUpOnly ? (
+          <SectionCard>
+            <FollowUpFields form={form} />
+          </SectionCard>
+        ) : (
+          <ClaimFields form={form} claimId={claimId} />
+        )}
+      </ScrollBody>
+    </StackScreenFrame>
+  );
+}

@@ -1,0 +1,53 @@
+import { useFormState, useWatch } from 'react-hook-form';
+import FieldMessage from '../../components/fields/FieldMessage.js';
+import FormTextField, { IDENTIFIER_INPUT_PROPS } from '../../components/fields/FormTextField.js';
+import { useAllClaims } from '../../context/StoreContext.js';
+import { STATUS_LABELS } from '../../domain/status.js';
+import { findClaimWithSamePro } from '../../domain/suggestions.js';
+import { formatDate } from '../../utils/calendarDate.js';
+import { joinText } from '../../utils/text.js';
+
+function DuplicateProWarning({ form, claimId }) {
+  const [carrier, proNumber] = useWatch({ control: form.control, name: ['carrier', 'proNumber'] });
+  const otherClaim = findClaimWithSamePro(useAllClaims(), { claimId, carrier, proNumber });
+  if (!otherClaim) return null;
+
+  const name = joinText(
+    [otherClaim.carrier, otherClaim.vendor, `delivered ${formatDate(otherClaim.deliveryDate)}`],
+    ', ',
+  );
+  return (
+    <FieldMessage
+      tone="warning"
+      message={`Another claim has this PRO: ${name} (${STATUS_LABELS[otherClaim.status]}). You can still save.`}
+    />
+  );
+}
+
+export default function ReferenceFields({ form, claimId }) {
+  const { errors } = useFormState({ control: form.control, name: ['proNumber', 'bolNumber'] });
+  const isErrorShared = errors.proNumber?.message === errors.bolNumber?.message;
+
+  return (
+    <>
+      <FormTextField
+        form={form}
+        name="proNumber"
+        label="PRO number"
+        nextName="bolNumber"
+        isErrorHidden={isErrorShared}
+        {...IDENTIFIER_INPUT_PROPS}
+      >
+        <DuplicateProWarning form={form} claimId={claimId} />
+      </FormTextField>
+      <FormTextField
+        form={form}
+        name="bolNumber"
+        label="BOL number"
+        nextName="vendor"
+        hint="A PRO or a BOL number is enough."
+        {...IDENTIFIER_INPUT_PROPS}
+      />
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import ActionButton from '../../components/ActionButton.js';
+import AppText from '../../components/AppText.js';
+import memoizeShallow from '../../components/memoizeShallow.js';
+import ProgressBar from '../../components/ProgressBar.js';
+import RowGroup from '../../components/RowGroup.js';
+import ScrollBody from '../../components/ScrollBody.js';
+import SectionCard from '../../components/SectionCard.js';
+import TitledSection from '../../components/TitledSection.js';
+import ToneChip from '../../components/ToneChip.js';
+import WrapRow from '../../components/WrapRow.js';
+import { useClaim } from '../../context/StoreContext.js';
+import { canMarkReady, countRequiredEvidence, isReady } from '../../domain/readiness.js';
+import { spacing } from '../../theme/index.js';
+import MarkReadyNotice from '../shared/MarkReadyNotice.js';
+import StackScreenFrame from '../shared/StackScreenFrame.js';
+import EvidenceRow from './EvidenceRow.js';
+import EvidenceSheet from './EvidenceSheet.js';
+
+function ReadinessCard({ claim }) {
+  const { satisfiedCount, requiredCount } = countRequiredEvidence(claim);
+  const isClaimReady = isReady(claim);
+  return (
+    <SectionCard>
+      <WrapRow isSpread rowGap={spacing.xs}>
+        <AppText variant="strong">
+          {satisfiedCount} of {requiredCount} required items
+        </AppText>
+        <ToneChip
+          text={isClaimReady ? 'Complete' : 'Not ready'}
+          tone={isClaimReady ? 'success' : 'warning'}
+        />
+      </WrapRow>
+      <ProgressBar label="Required evidence" value={satisfiedCount} total={requiredCount} />
+      {claim.lineItems.length === 0 && (
+        <AppText variant="caption">The claim also needs at least one line item.</AppText>
+      )}
+    </SectionCard>
+  );
+}
+
+const EvidenceGroup = memoizeShallow(function EvidenceGroup({ title, items }) {
+  return (
+    <TitledSection title={title} isFlush>
+      <RowGroup>
+        {items.map((item) => (
+          <EvidenceRow key={item.id} item={item} />
+        ))}
+      </RowGroup>
+    </TitledSection>
+  );
+});
+
+export default function EvidenceScreen({ route }) {
+  const claim = useClaim(route.params.claimId);
+  const [isAdding, setIsAdding] = useState(false);
+  const { evidenceItems } = claim;
+
+  return (
+    <StackScreenFrame
+      title="Evidence"
+      footer={
+        <ActionButton
+          title="Add Evidence Item"
+          icon="add"
+          variant="secondary"
+          onPress={() => setIsAdding(true)}
+        />
+      }
+    >
+      <ScrollBody>
+        <ReadinessCard claim={claim} />
+        <EvidenceGroup title="Required" items={evidenceItems.filter((item) => item.required)} />
+        {canMarkReady(claim) && <MarkReadyNotice claimId={claim.id} />}
+        <EvidenceGroup title="Optional" items={evidenceItems.filter((item) => !item.required)} />
+        {isAdding && <EvidenceSheet claimId={claim.id} onClose={() => setIsAdding(false)} />}
+      </ScrollBody>
+    </StackScreenFrame>
+  );
+}

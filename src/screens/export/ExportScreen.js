@@ -1,0 +1,132 @@
+import { useMemo, useState } from 'react';
+import ActionButton from '../../components/ActionButton.js';
+import IconTile from '../../components/IconTile.js';
+import ListRow from '../../components/ListRow.js';
+import NoticeBanner from '../../components/NoticeBanner.js';
+import RadioRow from '../../components/RadioRow.js';
+import RowGroup from '../../components/RowGroup.js';
+import ScrollBody from '../../components/ScrollBody.js';
+import SectionCard from '../../components/SectionCard.js';
+import TitledSection from '../../components/TitledSection.js';
+import { useAllClaims, useSettings, useStoreValue } from '../../context/StoreContext.js';
+import { useToday } from '../../context/TodayContext.js';
+import { FILTER_LABELS, hasListFilter } from '../../domain/claimList.js';
+import { CSV_FORMATS, getExportFileName } from '../../domain/export.js';
+import { formatCount } from '../../utils/quantity.js';
+import { joinText } from '../../utils/text.js';
+import HistoryNotice from '../shared/HistoryNotice.js';
+import StackScreenFrame from '../shared/StackScreenFrame.js';
+import useListedClaims from '../shared/useListedClaims.js';
+import useCsvExport from './useCsvExport.js';
+
+const FORMAT_OPTIONS = {
+  claims: { title: 'Claims', subtitle: 'One row for each claim' },
+  lineItems: { title: 'Line items', subtitle: 'One row for each line, with its PRO and BOL' },
+};
+
+function describeFilter(listOptions) {
+  if (!hasListFilter(listOptions)) return 'listed on the Claims tab';
+  const query = listOptions.query.trim();
+  const filterLabel = listOptions.filterKey !== 'all' && FILTER_LABELS[listOptions.filterKey];
+  return `matching ${joinText([query && `“${query}”`, filterLabel], ' and ')}`;
+}
+
+function getEmptyHint(totalCount, chosenCount) {
+  if (totalCount === 0) return 'Add a claim first.';
+  if (chosenCount === 0) return 'No claim matches the Claims tab’s search and filter.';
+  return 'These claims have no line items.';
+}
+
+function OptionGroup({ title, options, value, onChange }) {
+  return (
+    <TitledSection title={title} isFlush>
+      <RowGroup role="radiogroup" aria-label={title}>
+        {Object.entries(options).map(([key, rowProps]) => (
+          <RadioRow
+            key={key}
+            {...rowProps}
+            label={rowProps.title}
+            accessibilityHint={rowProps.subtitle}
+            isSelected={key === value}
+            onPress={() => onChange(key)}
+          />
+        ))}
+      </RowGroup>
+    </TitledSection>
+  );
+}
+
+export default function ExportScreen() {
+  const [scope, setScope] = useState('all');
+  const [formatKey, setFormatKey] = useState('claims');
+  const { currency } = useSettings();
+  const today = useToday();
+  const isHistoryLoaded = useStoreValue((state) => state.historyStatus === 'loaded');
+  const listOptions = useStoreValue((state) => state.listOptions);
+  const { sortedClaims, listedClaims } = useListedClaims(useAllClaims(), listOptions);
+  const { exportCsv, isExporting } = useCsvExport();
+
+  const format = CSV_FORMATS[formatKey];
+  const claims = scope === 'all' ? sortedClaims : listedClaims;
+  const claimsWithRows = useMemo(() => claims.filter(format.countRows), [claims, format]);
+  const rowCount = claimsWithRows.reduce((sum, claim) => sum + format.countRows(claim), 0);
+
+  const describeCount = ({ length }) => (isHistoryLoaded ? formatCount(length, 'claim') : 'Claims');
+  const scopeOptions = {
+    all: {
+      title: 'All claims',
+      subtitle: `${describeCount(sortedClaims)}, archived ones included`,
+    },
+    filtered: {
+      title: 'Filtered claims',
+      subtitle: `${describeCount(listedClaims)} ${describeFilter(listOptions)}`,
+    },
+  };
+
+  return (
+    <StackScreenFrame
+      title="Export"
+      footer={
+        <ActionButton
+          title={isExporting ? 'Exporting…' : 'Export CSV'}
+          icon="share-outline"
+          disabled={!isHistoryLoaded || rowCount === 0}
+          isBusy={isExporting}
+          onPress={() => exportCsv(format, claimsWithRows)}
+        />
+      }
+    >
+      <ScrollBody>
+        <HistoryNotice consequence="Export waits until every claim has been read." />
+        {isHistoryLoaded && rowCount === 0 && (
+          <NoticeBanner
+            tone="info"
+            title="Nothing to export"
+            message={getEmptyHint(sortedClaims.length, claims.length)}
+          />
+        )}
+        <OptionGroup
+          title="Which claims"
+          options={scopeOptions}
+          value={scope}
+          onChange={setScope}
+        />
+        <OptionGroup
+          title="Which rows"
+          options={FORMAT_OPTIONS}
+          value={formatKey}
+          onChange={setFormatKey}
+        />
+        {isHistoryLoaded && rowCount > 0 && (
+          <SectionCard isFlush>
+            <ListRow
+              leading={<IconTile name="grid-outline" tone="success" size={40} />}
+              title={getExportFileName(format, today)}
+              subtitle={`${formatCount(rowCount, 'row')} · amounts in ${currency}`}
+            />
+          </SectionCard>
+        )}
+      </ScrollBody>
+    </StackScreenFrame>
+  );
+}

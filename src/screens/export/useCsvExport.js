@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDependencies } from '../../context/DependenciesContext.js';
+import { useActions, useSettings } from '../../context/StoreContext.js';
+import { useToast } from '../../context/ToastContext.js';
+import { useToday } from '../../context/TodayContext.js';
+import { getExportFileName } from '../../domain/export.js';
+import { buildExportText } from '../../store/buildExportText.js';
+import useGuardedAction from '../shared/useGuardedAction.js';
+
+// The share sheet does not report a cancellation, so the entry says "exported" and never "sent".
+const EXPORT_EVENT = { kind: 'exported', detail: 'CSV exported' };
+
+export default function useCsvExport() {
+  const navigation = useNavigation();
+  const { exportFiles } = useDependencies();
+  const { logActivity } = useActions();
+  const { reportSuccess, reportFailure } = useToast();
+  const settings = useSettings();
+  const today = useToday();
+  const { runAction, isBusy } = useGuardedAction();
+
+  async function writeAndShare(format, claims) {
+    let failureMessage = 'Couldn’t write the file. Nothing was exported.';
+    try {
+      const text = await buildExportText(format, claims, settings, today);
+      // Leaving the screen while the text is being built cancels the export.
+      if (!navigation.isFocused()) return;
+      const uri = await exportFiles.writeFile(getExportFileName(format, today), text);
+
+      failureMessage = 'Couldn’t open the share sheet. Nothing was exported.';
+      await exportFiles.shareFile(uri);
+
+      failureMessage = 'CSV exported, but it couldn’t be added to the activity log.';
+      await logActivity(
+        claims.map(({ id }) => id),
+        EXPORT_EVENT,
+      );
+      reportSuccess(EXPORT_EVENT.detail);
+    } catch {
+      reportFailure(failureMessage);
+    }
+  }
+
+  return {
+    exportCsv: (format, claims) => runAction(() => writeAndShare(format, claims)),
+    isExporting: isBusy,
+  };
+}

@@ -1,0 +1,106 @@
+import ActionButton from '../../components/ActionButton.js';
+import ButtonRow from '../../components/ButtonRow.js';
+import ScrollBody from '../../components/ScrollBody.js';
+import { useDependencies } from '../../context/DependenciesContext.js';
+import { useActions, useInitialStoreValue } from '../../context/StoreContext.js';
+import { useToast } from '../../context/ToastContext.js';
+import {
+  buildLineValues,
+  buildNewLineValues,
+  validateLineForm,
+} from '../../domain/forms/lineItemForm.js';
+import { buildComplementaryLine } from '../../domain/lineItems.js';
+import { selectClaim } from '../../store/state.js';
+import { findRecord, removeRecord } from '../../utils/records.js';
+import StackScreenFrame from '../shared/StackScreenFrame.js';
+import useDeleteLine from '../shared/useDeleteLine.js';
+import useEditor from '../shared/useEditor.js';
+import LineFields from './LineFields.js';
+import LineSummary from './LineSummary.js';
+import ResolvedCard from './ResolvedCard.js';
+
+/** Route parameters: `claimId`, and `lineItemId` to edit a line or `prefilledLine` to start from. */
+export default function LineEditorScreen({ navigation, route }) {
+  const { claimId, lineItemId, prefilledLine } = route.params;
+  const { decimalSeparator } = useDependencies();
+  const { addLineItem, updateLineItem } = useActions();
+  const { reportSuccess } = useToast();
+  const deleteLine = useDeleteLine();
+
+  const claim = useInitialStoreValue((state) => selectClaim(state, claimId));
+  const savedLine = findRecord(claim.lineItems, lineItemId);
+  const otherLineItems = removeRecord(claim.lineItems, lineItemId);
+  const initialLine = savedLine ?? prefilledLine;
+  const validateValues = (values) => validateLineForm(values, { decimalSeparator, otherLineItems });
+
+  const { form, isSaving, submitForm, runAndExit } = useEditor({
+    defaultValues: initialLine
+      ? buildLineValues(initialLine, decimalSeparator)
+      : buildNewLineValues(claim),
+    hasUnsavedDefaults: Boolean(prefilledLine),
+    validateValues,
+  });
+
+  const goBack = () => navigation.goBack();
+  const writeLine = (fields) =>
+    savedLine ? updateLineItem(claimId, lineItemId, fields) : addLineItem(claimId, fields);
+
+  async function saveAndClose(fields) {
+    await writeLine(fields);
+    return goBack;
+  }
+
+  async function saveAndAddLine(fields, nextLine) {
+    await writeLine(fields);
+    reportSuccess('Line saved');
+    return () => navigation.replace('LineEditor', { claimId, prefilledLine: nextLine });
+  }
+
+  const saveAndAddComplement = (fields) =>
+    saveAndAddLine(fields, buildComplementaryLine(fields, otherLineItems));
+
+  async function deleteAndClose() {
+    await deleteLine(savedLine);
+    return goBack;
+  }
+
+  return (
+    <StackScreenFrame
+      title={savedLine ? 'Edit Line' : 'Add Line'}
+      isEditor
+      footer={
+        <ButtonRow>
+          <ActionButton
+            title="Save & Add Another"
+            variant="secondary"
+            onPress={() => submitForm(saveAndAddLine)}
+          />
+          <ActionButton
+            title="Save Line"
+            isBusy={isSaving}
+            onPress={() => submitForm(saveAndClose)}
+          />
+        </ButtonRow>
+      }
+    >
+      <ScrollBody>
+        <LineFields form={form} />
+        <LineSummary
+          form={form}
+          validateValues={validateValues}
+          otherLineItems={otherLineItems}
+          onAddComplement={() => submitForm(saveAndAddComplement)}
+        />
+        <ResolvedCard form={form} />
+        {savedLine && (
+          <ActionButton
+            title="Delete Line"
+            icon="trash-outline"
+            variant="dangerOutline"
+            onPress={() => runAndExit(deleteAndClose)}
+          />
+        )}
+      </ScrollBody>
+    </StackScreenFrame>
+  );
+}

@@ -1,0 +1,56 @@
+import { memo } from 'react';
+import ColumnRow from '../../components/ColumnRow.js';
+import FormMoneyField from '../../components/fields/FormMoneyField.js';
+import FormSelectField from '../../components/fields/FormSelectField.js';
+import FormTextField, { IDENTIFIER_INPUT_PROPS } from '../../components/fields/FormTextField.js';
+import SectionCard from '../../components/SectionCard.js';
+import { useDependencies } from '../../context/DependenciesContext.js';
+import { useSettings } from '../../context/StoreContext.js';
+import { deriveReceivedText } from '../../domain/forms/lineItemForm.js';
+import { CONDITION_LABELS } from '../../domain/lineItems.js';
+import QuantityFields from './QuantityFields.js';
+
+function LineFields({ form }) {
+  const { decimalSeparator } = useDependencies();
+  const { currency } = useSettings();
+
+  function updateReceived() {
+    form.setValue('qtyReceived', deriveReceivedText(form.getValues()), { shouldDirty: true });
+  }
+
+  return (
+    <>
+      <SectionCard>
+        <FormTextField form={form} name="description" label="Description" nextName="sku" />
+        <ColumnRow minColumnWidth={120}>
+          <FormTextField
+            form={form}
+            name="sku"
+            label="SKU"
+            nextName="qtyShipped"
+            {...IDENTIFIER_INPUT_PROPS}
+          />
+          <FormSelectField
+            form={form}
+            name="condition"
+            label="Condition"
+            options={CONDITION_LABELS}
+            onSelected={updateReceived}
+          />
+        </ColumnRow>
+      </SectionCard>
+      <SectionCard>
+        <QuantityFields form={form} onShippedEdited={updateReceived} />
+        <FormMoneyField
+          form={form}
+          name="unitValueMinor"
+          label="Unit value"
+          currency={currency}
+          decimalSeparator={decimalSeparator}
+        />
+      </SectionCard>
+    </>
+  );
+}
+
+export default memo(LineFields);

@@ -1,0 +1,87 @@
+import appConfig from '../../../app.json';
+import AppText from '../../components/AppText.js';
+import Icon from '../../components/Icon.js';
+import ListRow from '../../components/ListRow.js';
+import RowGroup from '../../components/RowGroup.js';
+import ScrollBody from '../../components/ScrollBody.js';
+import TitledSection from '../../components/TitledSection.js';
+import { useSettings } from '../../context/StoreContext.js';
+import { colors } from '../../theme/index.js';
+import TabScreenFrame from '../shared/TabScreenFrame.js';
+import { SETTING_FIELDS } from './settingFields.js';
+
+const SETTING_NAMES_BY_GROUP = {
+  'Deadlines and currency': ['defaultWindowDays', 'riskThresholdDays', 'currency'],
+  Packet: ['companyName', 'packetHeader', 'defaultReceiver', 'defaultLocation', 'disclaimer'],
+};
+
+// A longer value is shown below its label instead of beside it.
+const MAX_INLINE_VALUE_LENGTH = 18;
+
+function SettingRow({ name, value, onPress }) {
+  const { label, formatValue = String } = SETTING_FIELDS[name];
+  const valueText = formatValue(value).replace(/\s+/g, ' ') || 'Not set';
+  const isInline = valueText.length <= MAX_INLINE_VALUE_LENGTH;
+  const valueElement = (
+    <AppText variant="caption" numberOfLines={1}>
+      {valueText}
+    </AppText>
+  );
+
+  return (
+    <ListRow
+      title={label}
+      label={label}
+      accessibilityValue={{ text: valueText }}
+      value={isInline && valueElement}
+      hasChevron
+      onPress={onPress}
+    >
+      {!isInline && valueElement}
+    </ListRow>
+  );
+}
+
+export default function SettingsScreen({ navigation }) {
+  const settings = useSettings();
+  return (
+    <TabScreenFrame title="Settings">
+      <ScrollBody>
+        {Object.entries(SETTING_NAMES_BY_GROUP).map(([title, names]) => (
+          <TitledSection key={title} title={title} isFlush>
+            <RowGroup>
+              {names.map((name) => (
+                <SettingRow
+                  key={name}
+                  name={name}
+                  value={settings[name]}
+                  onPress={() => navigation.navigate('SettingEditor', { name })}
+                />
+              ))}
+            </RowGroup>
+          </TitledSection>
+        ))}
+        <TitledSection title="Your data" isFlush>
+          <RowGroup>
+            <ListRow
+              leading={<Icon name="share-outline" color={colors.primary} />}
+              title="Export CSV"
+              hasChevron
+              onPress={() => navigation.navigate('Export')}
+            />
+            <ListRow
+              leading={<Icon name="trash-outline" color={colors.danger} />}
+              title="Delete all data"
+              titleColor={colors.danger}
+              hasChevron
+              onPress={() => navigation.navigate('DeleteData')}
+            />
+          </RowGroup>
+        </TitledSection>
+        <AppText variant="caption" isCentered>
+          Dockslip {appConfig.expo.version} · Never uploads your records.
+        </AppText>
+      </ScrollBody>
+    </TabScreenFrame>
+  );
+}

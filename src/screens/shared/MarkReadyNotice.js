@@ -1,0 +1,16 @@
+import NoticeBanner from '../../components/NoticeBanner.js';
+import { useActions } from '../../context/StoreContext.js';
+import { useToast } from '../../context/ToastContext.js';
+
+export default function MarkReadyNotice({ claimId }) {
+  const { setStatus } = useActions();
+  const { reportWriteError } = useToast();
+  return (
+    <NoticeBanner
+      tone="success"
+      title="Everything required is in hand."
+      actionTitle="Mark as Ready"
+      onAction={() => setStatus(claimId, 'ready').catch(reportWriteError)}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { useCallback, useRef, useState } from 'react';
+import { useToast } from '../../context/ToastContext.js';
+
+/**
+ * Returns `runAction(action)`, which ignores calls while an earlier action is pending, so that a
+ * double tap acts once. A rejection goes to `onError`, or to a toast by default.
+ */
+export default function useGuardedAction(onError) {
+  const { reportWriteError, clearFailure } = useToast();
+  const [isBusy, setIsBusy] = useState(false);
+  const isPendingRef = useRef(false);
+
+  const runAction = useCallback(
+    async (action) => {
+      if (isPendingRef.current) return;
+      isPendingRef.current = true;
+      setIsBusy(true);
+      clearFailure();
+      try {
+        await action();
+      } catch (error) {
+        (onError ?? reportWriteError)(error);
+      } finally {
+        isPendingRef.current = false;
+        setIsBusy(false);
+      }
+    },
+    [onError, reportWriteError, clearFailure],
+  );
+
+  return { runAction, isBusy };
+}
