@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import ChoiceSheet from '../src/components/ChoiceSheet.js';
+import { colors, radii, spacing } from '../src/theme/index.js';
+
+const INPUT_STYLE = {
+  margin: `0 ${spacing.lg}px`,
+  padding: spacing.md,
+  font: '16px system-ui, Roboto, sans-serif',
+  color: colors.text,
+  border: `1px solid ${colors.fieldBorder}`,
+  borderRadius: radii.field,
+};
+
+/** Stands in for the native date pickers. */
+export default function BrowserDateDialog({ title, initialDate, onSelect, onCancel }) {
+  const [shownDate, setShownDate] = useState(initialDate);
+  // The browser also reports partly typed years, such as 0002.
+  const isComplete = /^(19|20|21)\d\d-/.test(shownDate);
+
+  return (
+    <ChoiceSheet
+      title={title}
+      onDone={() => onSelect(isComplete ? shownDate : initialDate)}
+      onClose={onCancel}
+    >
+      <input
+        type="date"
+        aria-label="Date"
+        value={shownDate}
+        onChange={(event) => setShownDate(event.target.value)}
+        style={INPUT_STYLE}
+      />
+    </ChoiceSheet>
+  );
+}

@@ -1,0 +1,45 @@
+// The browser preview: the real app on real SQLite, with stand-ins for what needs a phone.
+// docs/architecture.md lists the URL parameters.
+import { registerRootComponent } from 'expo';
+import { randomUUID } from 'expo-crypto';
+import App from '../App.js';
+import { createSqliteRepository } from '../src/database/sqliteRepository.js';
+import { copyText } from '../src/device/clipboard.js';
+import { openDatabase } from '../src/device/database.js';
+import { getDecimalSeparator } from '../src/device/locale.js';
+import { onboardingFlag } from '../src/device/onboardingFlag.js';
+import BrowserDateDialog from './BrowserDateDialog.js';
+import { exportFiles, shareText } from './browserSharing.js';
+import { emulateFontScale } from './emulateFontScale.js';
+import { injectFaults } from './injectFaults.js';
+import { openSampleDatabase } from './samples/openSampleDatabase.js';
+import './preview.css';
+
+const parameters = new URLSearchParams(window.location.search);
+const isSample = parameters.has('sample');
+
+if (parameters.has('fontScale')) emulateFontScale(Number(parameters.get('fontScale')));
+
+const dependencies = injectFaults(parameters, {
+  repository: createSqliteRepository(
+    isSample
+      ? () =>
+          openSampleDatabase(parameters.get('sample') || 'typical', Number(parameters.get('seed')))
+      : openDatabase,
+  ),
+  generateId: randomUUID,
+  getCurrentTime: () => new Date(),
+  decimalSeparator: getDecimalSeparator(),
+  onboardingFlag: isSample ? { isSet: async () => true } : onboardingFlag,
+  copyText,
+  shareText,
+  exportFiles,
+  DateDialog: BrowserDateDialog,
+  hideSplashScreen: () => {},
+});
+
+function PreviewApp() {
+  return <App dependencies={dependencies} />;
+}
+
+registerRootComponent(PreviewApp);

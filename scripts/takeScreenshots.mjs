@@ -1,0 +1,71 @@
+// Writes screenshots/<layout>/<scene>-<state>.png. Arguments limit the run to those layouts.
+import { rm } from 'node:fs/promises';
+import { startPreview } from './browser.mjs';
+import { createDriver } from './driver.mjs';
+import { SCENES } from './screenshotScenes.mjs';
+
+const ANIMATION_DURATION_MS = 600;
+const MAX_FULL_HEIGHT = 4000;
+
+const LAYOUTS = {
+  small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+  phone: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+  tablet: { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } },
+  'large-text': {
+    viewport: { width: 390, height: 844 },
+    insets: { top: 47, bottom: 34 },
+    fontScale: 2,
+  },
+};
+
+function measureScrollOverflow() {
+  const scrollers = [...document.querySelectorAll('div')].filter(
+    (element) => getComputedStyle(element).overflowY === 'auto' && element.checkVisibility(),
+  );
+  return Math.max(0, ...scrollers.map((element) => element.scrollHeight - element.clientHeight));
+}
+
+async function captureFullScreen(page, path) {
+  const viewport = page.viewportSize();
+  const height = viewport.height + (await page.evaluate(measureScrollOverflow));
+  await page.setViewportSize({ ...viewport, height: Math.min(height, MAX_FULL_HEIGHT) });
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await page.screenshot({ path });
+  await page.setViewportSize(viewport);
+}
+
+async function captureLayout(preview, layoutName) {
+  const { viewport, insets, fontScale = 1 } = LAYOUTS[layoutName];
+  const outputDirectory = `screenshots/${layoutName}`;
+  await rm(outputDirectory, { recursive: true, force: true });
+
+  async function emulateInsets(page) {
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  }
+
+  for (const [sceneName, { query, runScene }] of Object.entries(SCENES)) {
+    const page = await preview.openPage(
+      fontScale === 1 ? query : `${query}&fontScale=${fontScale}`,
+      {
+        viewport,
+        deviceScaleFactor: 2,
+        preparePage: emulateInsets,
+      },
+    );
+    await runScene(createDriver(page), async (stateName, isFull = false) => {
+      const basePath = `${outputDirectory}/${sceneName}-${stateName}`;
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.screenshot({ path: `${basePath}.png` });
+      if (isFull) await captureFullScreen(page, `${basePath}-full.png`);
+    });
+    await page.context().close();
+  }
+  console.log(`Wrote ${outputDirectory}`);
+}
+
+const layoutNames = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(LAYOUTS);
+// A production bundle, which has no development overlay over the render error screen.
+const preview = await startPreview(['--no-dev']);
+await Promise.all(layoutNames.map((layoutName) => captureLayout(preview, layoutName)));
+await preview.stopPreview();
