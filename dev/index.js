@@ -13,7 +13,6 @@ import { exportFiles, shareText } from './browserSharing.js';
 import { emulateFontScale } from './emulateFontScale.js';
 import { injectFaults } from './injectFaults.js';
 import { openSampleDatabase } from './samples/openSampleDatabase.js';
-import './preview.css';
 
 const parameters = new URLSearchParams(window.location.search);
 const isSample = parameters.has('sample');

@@ -1,11 +1,10 @@
 import { StyleSheet, Text } from 'react-native';
-import { colors, DISPLAY_FONT_SIZE, MAX_DISPLAY_FONT_SCALE, typography } from '../theme/index.js';
+import { colors, maxFontScaleByVariant, typography } from '../theme/index.js';
 
 export default function AppText({ variant = 'body', color, isCentered = false, style, ...props }) {
-  const isDisplaySize = typography[variant].fontSize >= DISPLAY_FONT_SIZE;
   return (
     <Text
-      maxFontSizeMultiplier={isDisplaySize ? MAX_DISPLAY_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={maxFontScaleByVariant[variant]}
       style={[
         styles.base,
         styles[variant],

@@ -29,7 +29,7 @@ export default function BottomSheet({ title, footer, isFlush = false, onClose, c
         />
         <View style={[styles.sheet, { paddingBottom }]}>
           <View style={styles.header}>
-            <AppText role="heading" variant="subtitle" numberOfLines={2}>
+            <AppText role="heading" variant="title" numberOfLines={2}>
               {title}
             </AppText>
             <IconButton icon="close" label="Close" onPress={onClose} />
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   },
   // On a phone, a growing ScrollView would stretch the sheet to the full height.
   scroller: { flexGrow: 0 },
-  content: { paddingTop: spacing.xs },
+  content: { paddingVertical: spacing.sm },
   flushContent: { paddingHorizontal: 0, gap: spacing.sm },
-  footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  footer: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
 });

@@ -27,7 +27,7 @@ export default function ConfirmationDialog({
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.container}>
         <View style={styles.dialog}>
           <IconTile name={icon} tone={isDestructive ? 'danger' : 'info'} size={56} isRound />
-          <AppText role="heading" variant="subtitle" isCentered>
+          <AppText role="heading" variant="title" isCentered>
             {title}
           </AppText>
           <AppText color={colors.secondaryText} isCentered style={styles.fullWidth}>

@@ -13,7 +13,10 @@ export default function Metric({ label, value, color, isEditable = false }) {
         <AppText variant="overline">{label}</AppText>
         {isEditable && <Icon name="pencil" size={13} color={colors.primary} />}
       </View>
-      <AppText variant={value.length > MAX_FULL_SIZE_LENGTH ? 'subtitle' : 'metric'} color={color}>
+      <AppText
+        variant={value.length > MAX_FULL_SIZE_LENGTH ? 'compactMetric' : 'metric'}
+        color={color}
+      >
         {value}
       </AppText>
     </View>

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { colors, MAX_DISPLAY_FONT_SCALE } from '../theme/index.js';
+import { colors } from '../theme/index.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import TouchTarget from './TouchTarget.js';
@@ -48,11 +48,7 @@ export default function SwipeToDeleteRow({ name, onDelete, renderRow }) {
           style={styles.action}
         >
           <Icon name="trash-outline" color={colors.inverseText} />
-          <AppText
-            variant="captionStrong"
-            color={colors.inverseText}
-            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-          >
+          <AppText variant="barDetail" color={colors.inverseText}>
             Delete
           </AppText>
         </TouchTarget>

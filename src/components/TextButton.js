@@ -10,14 +10,13 @@ export default function TextButton({
   icon,
   color = colors.primary,
   variant = 'label',
-  maxFontSizeMultiplier,
   style,
   ...props
 }) {
   return (
     <TouchTarget label={label} style={[styles.button, style]} {...props}>
       {icon && <Icon name={icon} size={18} color={color} />}
-      <AppText variant={variant} color={color} maxFontSizeMultiplier={maxFontSizeMultiplier}>
+      <AppText variant={variant} color={color}>
         {title}
       </AppText>
     </TouchTarget>

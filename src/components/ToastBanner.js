@@ -1,13 +1,17 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, shadows, sizes, spacing } from '../theme/index.js';
+import { colors, radii, shadows, spacing } from '../theme/index.js';
 import IconText from './IconText.js';
 import TextButton from './TextButton.js';
+import TouchTarget from './TouchTarget.js';
 
-/** Touches pass through everything but Undo, so a toast never blocks the control below it. */
-export default function ToastBanner({ message, isError = false, onUndo }) {
+export default function ToastBanner({ message, isError = false, onUndo, onDismiss }) {
   return (
     <View role="alert" style={[styles.toast, isError && styles.error]}>
-      <View style={styles.message}>
+      <TouchTarget
+        accessibilityHint="Dismisses this message"
+        onPress={onDismiss}
+        style={styles.message}
+      >
         <IconText
           icon={isError ? 'alert-circle' : 'checkmark-circle'}
           variant="label"
@@ -15,14 +19,9 @@ export default function ToastBanner({ message, isError = false, onUndo }) {
         >
           {message}
         </IconText>
-      </View>
+      </TouchTarget>
       {onUndo && (
-        <TextButton
-          title="Undo"
-          variant="heading"
-          color={colors.primaryWashBorder}
-          onPress={onUndo}
-        />
+        <TextButton title="Undo" variant="heading" color={colors.inverseText} onPress={onUndo} />
       )}
     </View>
   );
@@ -33,12 +32,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.text,
     borderRadius: radii.button,
     boxShadow: shadows.floating,
-    pointerEvents: 'box-none',
   },
   error: { backgroundColor: colors.danger },
   message: { flex: 1, paddingVertical: spacing.md },

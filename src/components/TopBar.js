@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, contentColumn, MAX_DISPLAY_FONT_SCALE, sizes, spacing } from '../theme/index.js';
+import { colors, contentColumn, sizes, spacing } from '../theme/index.js';
 import AppText from './AppText.js';
 
 /** A tab's bar (`isLarge`) has a large leading title; a pushed screen's has a centered one. */
@@ -12,10 +12,9 @@ export default function TopBar({ title, isLarge = false, leading, trailing }) {
         {isLarge ? leading : <View style={styles.side}>{leading}</View>}
         <AppText
           role="heading"
-          variant={isLarge ? 'title' : 'heading'}
+          variant={isLarge ? 'barLargeTitle' : 'barTitle'}
           color={colors.inverseText}
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
         >
           {title}
         </AppText>

@@ -46,6 +46,7 @@ export function ToastProvider({ children }) {
       reportUndoable,
       reportFailure,
       reportWriteError,
+      dismissToast: () => setToast(null),
       clearFailure: () => setToast((current) => (current?.isError ? null : current)),
     };
   }, []);
@@ -60,5 +61,6 @@ export function ToastProvider({ children }) {
 /** Placed by the focused screen, which knows where its footer and the keyboard are. */
 export function ToastOutlet() {
   const toast = useCurrentToast();
-  return toast && <ToastBanner {...toast} />;
+  const { dismissToast } = useToast();
+  return toast && <ToastBanner {...toast} onDismiss={dismissToast} />;
 }

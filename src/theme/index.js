@@ -42,17 +42,17 @@ export const sizes = { touchTarget: 48, topBar: 52, tabBar: 58, floatingClearanc
 /** Centers a block and limits its width on a tablet. */
 export const contentColumn = { width: '100%', maxWidth: 640, alignSelf: 'center' };
 
-/** Text of this size or more is already large, so the system font scale enlarges it less. */
-export const DISPLAY_FONT_SIZE = 20;
-export const MAX_DISPLAY_FONT_SCALE = 1.25;
-
 const tabularFigures = { fontVariant: ['tabular-nums'] };
 
 export const typography = {
   countdown: { fontSize: 34, lineHeight: 40, fontWeight: '700' },
   metric: { fontSize: 26, lineHeight: 32, fontWeight: '700', ...tabularFigures },
-  title: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
-  subtitle: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
+  compactMetric: { fontSize: 21, lineHeight: 32, fontWeight: '700', ...tabularFigures },
+  barLargeTitle: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
+  barTitle: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
+  barAction: { fontSize: 17, lineHeight: 22 },
+  barDetail: { fontSize: 15, lineHeight: 20 },
+  title: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
   heading: { fontSize: 16, lineHeight: 22, fontWeight: '700' },
   amount: { fontSize: 16, lineHeight: 22, fontWeight: '700', ...tabularFigures },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '500' },
@@ -70,4 +70,15 @@ export const typography = {
     textTransform: 'uppercase',
     color: colors.secondaryText,
   },
+};
+
+/** Text in a bar, and figures that must stay on one line, follow the system font scale this far. */
+export const maxFontScaleByVariant = {
+  countdown: 1.3,
+  metric: 1.3,
+  compactMetric: 1.2,
+  barLargeTitle: 1.3,
+  barTitle: 1.3,
+  barAction: 1.3,
+  barDetail: 1.3,
 };

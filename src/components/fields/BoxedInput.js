@@ -49,6 +49,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     fontSize: typography.body.fontSize,
     color: colors.text,
+    // The box's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   multiline: { minHeight: 112, maxHeight: 200, paddingTop: spacing.md, textAlignVertical: 'top' },
 });

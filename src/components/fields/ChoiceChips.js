@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     maxWidth: 280,
+    marginVertical: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: 9,
     backgroundColor: colors.primaryWash,

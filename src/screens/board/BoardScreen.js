@@ -7,7 +7,7 @@ import { useSettings, useStoreValue } from '../../context/StoreContext.js';
 import { useToday } from '../../context/TodayContext.js';
 import { buildBoard } from '../../domain/board.js';
 import { hasAnyClaim } from '../../store/state.js';
-import { colors, MAX_DISPLAY_FONT_SCALE, sizes } from '../../theme/index.js';
+import { colors, sizes } from '../../theme/index.js';
 import { formatDate } from '../../utils/calendarDate.js';
 import NoClaimsPanel from '../shared/NoClaimsPanel.js';
 import TabScreenFrame from '../shared/TabScreenFrame.js';
@@ -70,11 +70,7 @@ export default function BoardScreen() {
       title="Dockslip"
       leading={<AppLogo size={30} />}
       trailing={
-        <AppText
-          variant="detail"
-          color={colors.topBarSecondaryText}
-          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-        >
+        <AppText variant="barDetail" color={colors.topBarSecondaryText}>
           {formatDate(today, 'EEE, MMM d')}
         </AppText>
       }

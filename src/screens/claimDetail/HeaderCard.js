@@ -80,7 +80,9 @@ function HeaderCard({ claim }) {
       <View style={styles.summary}>
         <WrapRow isSpread rowGap={0} style={styles.titleRow}>
           <CopyTarget name="Carrier" text={claim.carrier} detail={typeText} style={styles.title}>
-            <AppText variant="subtitle">{claim.carrier}</AppText>
+            <AppText variant="title" numberOfLines={3}>
+              {claim.carrier}
+            </AppText>
             <AppText variant="caption">{typeText}</AppText>
           </CopyTarget>
           <StatusControl claimId={claim.id} status={claim.status} />
@@ -111,6 +113,6 @@ export default memo(HeaderCard, (previousProps, props) =>
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
   titleRow: { alignItems: 'flex-start' },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', paddingTop: spacing.xs },
+  title: { flexGrow: 1, maxWidth: '100%', paddingTop: spacing.xs },
   metric: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
 });

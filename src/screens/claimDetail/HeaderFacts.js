@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
 import CardBand from '../../components/CardBand.js';
 import WrapRow from '../../components/WrapRow.js';
+import { spacing } from '../../theme/index.js';
 import { convertToCalendarDate, formatDate } from '../../utils/calendarDate.js';
 import CopyTarget from './CopyTarget.js';
 
@@ -25,7 +26,9 @@ export default function HeaderFacts({ claim }) {
         {listFacts(claim).map(([name, text]) => (
           <CopyTarget key={name} name={name} text={text} style={styles.fact}>
             <AppText variant="overline">{name}</AppText>
-            <AppText variant="strong">{text}</AppText>
+            <AppText variant="strong" numberOfLines={3}>
+              {text}
+            </AppText>
           </CopyTarget>
         ))}
       </WrapRow>
@@ -36,5 +39,5 @@ export default function HeaderFacts({ claim }) {
 
 const styles = StyleSheet.create({
   // Two columns; a value wider than its column takes the whole row.
-  fact: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
+  fact: { flexGrow: 1, minWidth: '47%', maxWidth: '100%', paddingVertical: spacing.xs },
 });

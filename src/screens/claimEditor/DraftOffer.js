@@ -13,10 +13,14 @@ const MAX_PREVIEW_LENGTH = 60;
 export default function DraftOffer({ draft, onContinue, onDiscarded }) {
   const { discardDraft } = useActions();
   const { runAction, isBusy } = useGuardedAction();
-  const summary = joinText([
-    draft.carrier.slice(0, MAX_PREVIEW_LENGTH),
-    formatReference(draft).slice(0, MAX_PREVIEW_LENGTH),
-  ]);
+  const summary = joinText(
+    [
+      draft.carrier.slice(0, MAX_PREVIEW_LENGTH),
+      formatReference(draft).slice(0, MAX_PREVIEW_LENGTH),
+      `Delivered ${formatDate(draft.deliveryDate)}`,
+    ],
+    '\n',
+  );
 
   return (
     <StackScreenFrame title="New Claim" isEditor>
@@ -24,7 +28,7 @@ export default function DraftOffer({ draft, onContinue, onDiscarded }) {
         <MessagePanel
           icon="document-text-outline"
           title="You have an unsaved claim"
-          message={joinText([summary, `Delivered ${formatDate(draft.deliveryDate)}`], '\n')}
+          message={summary}
         >
           <ActionButton title="Continue This Claim" onPress={onContinue} />
           <ActionButton

@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: 9,
+    marginVertical: spacing.xs,
     backgroundColor: colors.surface,
     borderWidth: 1,
     borderColor: colors.outline,

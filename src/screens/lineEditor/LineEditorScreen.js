@@ -84,7 +84,7 @@ export default function LineEditorScreen({ navigation, route }) {
       }
     >
       <ScrollBody>
-        <LineFields form={form} />
+        <LineFields form={form} isBlank={!initialLine} />
         <LineSummary
           form={form}
           validateValues={validateValues}

@@ -10,7 +10,7 @@ import { deriveReceivedText } from '../../domain/forms/lineItemForm.js';
 import { CONDITION_LABELS } from '../../domain/lineItems.js';
 import QuantityFields from './QuantityFields.js';
 
-function LineFields({ form }) {
+function LineFields({ form, isBlank }) {
   const { decimalSeparator } = useDependencies();
   const { currency } = useSettings();
 
@@ -21,7 +21,13 @@ function LineFields({ form }) {
   return (
     <>
       <SectionCard>
-        <FormTextField form={form} name="description" label="Description" nextName="sku" />
+        <FormTextField
+          form={form}
+          name="description"
+          label="Description"
+          nextName="sku"
+          autoFocus={isBlank}
+        />
         <ColumnRow minColumnWidth={120}>
           <FormTextField
             form={form}

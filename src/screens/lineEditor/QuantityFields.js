@@ -42,7 +42,7 @@ export default function QuantityFields({ form, onShippedEdited }) {
 
   return (
     <View style={styles.group}>
-      <ColumnRow minColumnWidth={72}>
+      <ColumnRow minColumnWidth={76} gap={spacing.sm}>
         <FormTextField
           {...sharedProps}
           name="qtyShipped"
