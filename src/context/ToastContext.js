@@ -29,6 +29,14 @@ export function ToastProvider({ children }) {
     const reportFailure = (message) => setToast({ message, isError: true });
     const reportWriteError = (error) => reportFailure(describeWriteError(error));
 
+    const clearFailure = () => setToast((current) => (current?.isError ? null : current));
+
+    /** Replaces any earlier failure with the outcome of `writePromise`, and never rejects. */
+    function trackWrite(writePromise) {
+      clearFailure();
+      return writePromise.catch(reportWriteError);
+    }
+
     /** `undoChange` is an asynchronous write. If storage fails it, Undo stays on offer. */
     function reportUndoable(message, undoChange, isError = false) {
       function onUndo() {
@@ -47,7 +55,8 @@ export function ToastProvider({ children }) {
       reportFailure,
       reportWriteError,
       dismissToast: () => setToast(null),
-      clearFailure: () => setToast((current) => (current?.isError ? null : current)),
+      clearFailure,
+      trackWrite,
     };
   }, []);
 

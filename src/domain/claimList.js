@@ -12,7 +12,7 @@ export function hasListFilter({ query, filterKey }) {
 
 /** Archived claims are listed under the Archived filter and in any search, and nowhere else. */
 export function selectListedClaims(searchIndex, { query, filterKey }) {
-  if (query.length > MAX_SINGLE_LINE_LENGTH) return [];
+  if (query.trim().length > MAX_SINGLE_LINE_LENGTH) return [];
 
   const matches = searchClaims(searchIndex, query);
   if (filterKey === 'archived') return matches.filter((claim) => claim.archived);

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../theme/index.js';
+import { colors, radii, sizes } from '../../theme/index.js';
 
 /** The bordered box shared by text inputs, selects and dates. */
 export default function FieldBox({ isFocused = false, isInvalid = false, children }) {

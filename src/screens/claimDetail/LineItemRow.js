@@ -25,7 +25,7 @@ function describeNote(lineItem) {
 function LineItemRow({ lineItem }) {
   const navigation = useNavigation();
   const { currency } = useSettings();
-  const { reportWriteError } = useToast();
+  const { trackWrite } = useToast();
   const deleteLine = useDeleteLine();
 
   const name = getLineName(lineItem);
@@ -36,7 +36,7 @@ function LineItemRow({ lineItem }) {
     `${formatInteger(countAffectedUnits(lineItem))} × ${unitText}`,
   ]);
   const note = describeNote(lineItem);
-  const handleDelete = () => deleteLine(lineItem).catch(reportWriteError);
+  const handleDelete = () => trackWrite(deleteLine(lineItem));
 
   const renderRow = (isSwipedOpen) => (
     <ListRow

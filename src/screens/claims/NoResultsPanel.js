@@ -2,6 +2,9 @@ import ActionButton from '../../components/ActionButton.js';
 import MessagePanel from '../../components/MessagePanel.js';
 import { useActions } from '../../context/StoreContext.js';
 import { hasListFilter } from '../../domain/claimList.js';
+import { parseTextField } from '../../domain/forms/fields.js';
+
+const NO_MATCH_HINT = 'Check the spelling, try part of the number, or choose another status.';
 
 export default function NoResultsPanel({ listOptions }) {
   const { setListOptions } = useActions();
@@ -25,7 +28,7 @@ export default function NoResultsPanel({ listOptions }) {
     <MessagePanel
       icon="search-outline"
       title="No matching claims"
-      message="Check the spelling, try part of the number, or choose another status."
+      message={parseTextField(listOptions.query).error ?? NO_MATCH_HINT}
     >
       <ActionButton
         title="Clear Filters"

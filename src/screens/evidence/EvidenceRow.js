@@ -24,7 +24,7 @@ function describeState(item) {
 
 function EvidenceRow({ item }) {
   const { toggleEvidenceItem } = useActions();
-  const { reportWriteError } = useToast();
+  const { trackWrite } = useToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const detail = joinText([describeState(item), item.reference]);
   const isBlocking = isBlockingEvidence(item);
@@ -37,7 +37,7 @@ function EvidenceRow({ item }) {
         accessibilityHint={detail}
         leading={<Icon size={28} {...ICON_BY_STATE[item.state]} />}
         title={item.label}
-        onPress={() => toggleEvidenceItem(item.claimId, item.id).catch(reportWriteError)}
+        onPress={() => trackWrite(toggleEvidenceItem(item.claimId, item.id))}
         style={styles.toggle}
       >
         {detail !== '' && (

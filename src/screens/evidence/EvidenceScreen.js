@@ -10,7 +10,10 @@ import TitledSection from '../../components/TitledSection.js';
 import ToneChip from '../../components/ToneChip.js';
 import WrapRow from '../../components/WrapRow.js';
 import { useClaim } from '../../context/StoreContext.js';
+import { useToast } from '../../context/ToastContext.js';
+import { MAX_EVIDENCE_ITEM_COUNT } from '../../domain/limits.js';
 import { canMarkReady, countRequiredEvidence, isReady } from '../../domain/readiness.js';
+import { RULE_MESSAGES } from '../../domain/ruleError.js';
 import { spacing } from '../../theme/index.js';
 import MarkReadyNotice from '../shared/MarkReadyNotice.js';
 import StackScreenFrame from '../shared/StackScreenFrame.js';
@@ -54,7 +57,13 @@ const EvidenceGroup = memoizeShallow(function EvidenceGroup({ title, items }) {
 export default function EvidenceScreen({ route }) {
   const claim = useClaim(route.params.claimId);
   const [isAdding, setIsAdding] = useState(false);
+  const { reportFailure } = useToast();
   const { evidenceItems } = claim;
+
+  function openNewItem() {
+    if (evidenceItems.length < MAX_EVIDENCE_ITEM_COUNT) setIsAdding(true);
+    else reportFailure(RULE_MESSAGES.evidenceItemLimit);
+  }
 
   return (
     <StackScreenFrame
@@ -64,7 +73,7 @@ export default function EvidenceScreen({ route }) {
           title="Add Evidence Item"
           icon="add"
           variant="secondary"
-          onPress={() => setIsAdding(true)}
+          onPress={openNewItem}
         />
       }
     >

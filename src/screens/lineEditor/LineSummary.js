@@ -1,18 +1,26 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
+import memoizeShallow from '../../components/memoizeShallow.js';
 import NoticeBanner from '../../components/NoticeBanner.js';
 import WrapRow from '../../components/WrapRow.js';
 import { useSettings } from '../../context/StoreContext.js';
-import { hasValidAmounts, hasValidQuantities } from '../../domain/forms/lineItemForm.js';
+import {
+  hasValidAmounts,
+  hasValidQuantities,
+  QUANTITY_NAMES,
+} from '../../domain/forms/lineItemForm.js';
 import { buildComplementaryLine, CONDITION_LABELS } from '../../domain/lineItems.js';
 import { calculateLineValue, countAffectedUnits } from '../../domain/value.js';
 import { colors, radii, spacing, tones } from '../../theme/index.js';
 import { formatMoney } from '../../utils/money.js';
 import { formatCount, formatInteger } from '../../utils/quantity.js';
+import { pickFields } from '../../utils/records.js';
+
+const VALUE_FIELD_NAMES = ['condition', ...QUANTITY_NAMES, 'unitValueMinor'];
 
 /** `lineItem` is null while the quantities or the unit value are incomplete. */
-function LineValuePanel({ lineItem }) {
+const LineValuePanel = memoizeShallow(function LineValuePanel({ lineItem }) {
   const { currency } = useSettings();
   const formula = lineItem
     ? `${formatInteger(countAffectedUnits(lineItem))} ${lineItem.condition} × ` +
@@ -34,7 +42,7 @@ function LineValuePanel({ lineItem }) {
       </AppText>
     </WrapRow>
   );
-}
+});
 
 function ComplementNotice({ complement, onPress }) {
   const units = formatCount(complement.qtyShipped, `${complement.condition} unit`);
@@ -59,7 +67,7 @@ export default function LineSummary({ form, validateValues, otherLineItems, onAd
 
   return (
     <>
-      <LineValuePanel lineItem={isComplete ? fields : null} />
+      <LineValuePanel lineItem={isComplete ? pickFields(fields, VALUE_FIELD_NAMES) : null} />
       {isComplete && countAffectedUnits(fields) === 0 && (
         <NoticeBanner
           title="This line adds nothing to the estimate."

@@ -4,13 +4,13 @@ import { useToast } from '../../context/ToastContext.js';
 
 export default function MarkReadyNotice({ claimId }) {
   const { setStatus } = useActions();
-  const { reportWriteError } = useToast();
+  const { trackWrite } = useToast();
   return (
     <NoticeBanner
       tone="success"
       title="Everything required is in hand."
       actionTitle="Mark as Ready"
-      onAction={() => setStatus(claimId, 'ready').catch(reportWriteError)}
+      onAction={() => trackWrite(setStatus(claimId, 'ready'))}
     />
   );
 }
