@@ -1,0 +1,91 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { Share } from 'react-native';
+import { copyText } from '../../src/device/clipboard.js';
+import { openDatabase } from '../../src/device/database.js';
+import { exportFiles } from '../../src/device/exportFiles.js';
+import { getDecimalSeparator } from '../../src/device/locale.js';
+import { onboardingFlag } from '../../src/device/onboardingFlag.js';
+import { shareText } from '../../src/device/shareText.js';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+test('the database opens on its own connection, under its released name', () => {
+  openDatabase();
+  expect(openDatabaseAsync).toHaveBeenCalledWith('dockslip.db', { useNewConnection: true });
+});
+
+test('copyText passes the text to the clipboard', async () => {
+  setStringAsync.mockResolvedValue(true);
+  await copyText('Packet');
+  expect(setStringAsync).toHaveBeenCalledWith('Packet');
+});
+
+test('copyText rejects if the clipboard refuses', async () => {
+  setStringAsync.mockResolvedValue(false);
+  await expect(copyText('Packet')).rejects.toThrow('refused');
+});
+
+test.each([
+  [Share.sharedAction, true],
+  [Share.dismissedAction, false],
+])('shareText maps %s to %s', async (action, expected) => {
+  jest.spyOn(Share, 'share').mockResolvedValue({ action });
+  expect(await shareText({ title: 'Claim', text: 'Packet' })).toBe(expected);
+  expect(Share.share).toHaveBeenCalledWith(
+    { title: 'Claim', message: 'Packet' },
+    { subject: 'Claim' },
+  );
+});
+
+test('the onboarding flag is unset until it is set', async () => {
+  expect(await onboardingFlag.isSet()).toBe(false);
+  await onboardingFlag.setFlag();
+  expect(await onboardingFlag.isSet()).toBe(true);
+});
+
+test.each([
+  ['en-US', '.'],
+  ['de-DE', ','],
+  ['fr-CA', ','],
+  ['de-CH', '.'],
+])('the decimal separator of %s is "%s"', (locale, expected) => {
+  expect(getDecimalSeparator(locale)).toBe(expected);
+});
+
+describe('exportFiles', () => {
+  test('writes the text to a file in the cache', async () => {
+    const uri = await exportFiles.writeFile('claims.csv', 'Peña');
+    expect(uri).toBe(new File(Paths.cache, 'exports', 'claims.csv').uri);
+    expect(await new File(uri).text()).toBe('Peña');
+  });
+
+  test('removes the previous export at the next one', async () => {
+    const firstUri = await exportFiles.writeFile('first.csv', 'a');
+    await exportFiles.writeFile('second.csv', 'b');
+    expect(new File(firstUri).exists).toBe(false);
+  });
+
+  test('shares as CSV and keeps the file for the recipient', async () => {
+    const uri = await exportFiles.writeFile('claims.csv', 'a');
+    await exportFiles.shareFile(uri);
+    expect(shareAsync).toHaveBeenCalledWith(uri, {
+      mimeType: 'text/csv',
+      UTI: 'public.comma-separated-values-text',
+    });
+    expect(new File(uri).exists).toBe(true);
+  });
+
+  test('removeFiles leaves nothing in the cache', async () => {
+    await exportFiles.writeFile('claims.csv', 'a');
+    await exportFiles.removeFiles();
+    expect(new Directory(Paths.cache, 'exports').exists).toBe(false);
+  });
+});

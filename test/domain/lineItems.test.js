@@ -1,0 +1,104 @@
+import {
+  addLineItem,
+  buildComplementaryLine,
+  removeLineItem,
+  restoreLineItem,
+} from '../../src/domain/lineItems.js';
+import { calculateEstimatedValue, calculateLineValue } from '../../src/domain/value.js';
+import { buildLine, buildTestClaim } from '../support/builders.js';
+
+const MIXED_LINE = buildLine({
+  qtyShipped: 100,
+  qtyReceived: 90,
+  qtyRejected: 5,
+  unitValueMinor: 1200,
+});
+const SHORT_LINE = { ...MIXED_LINE, condition: 'short' };
+
+describe('value', () => {
+  test.each([
+    ['short', 12000],
+    ['damaged', 6000],
+    ['rejected', 6000],
+  ])('a %s line counts only its own condition', (condition, expected) => {
+    expect(calculateLineValue({ ...MIXED_LINE, condition })).toBe(expected);
+  });
+
+  test('the estimate leaves out resolved lines', () => {
+    const claim = buildTestClaim({ lines: [{ count: 2 }, { count: 5, resolved: true }] });
+    expect(calculateEstimatedValue(claim)).toBe(2000);
+  });
+
+  test('an override of 0 replaces the subtotal', () => {
+    expect(calculateEstimatedValue(buildTestClaim({ estimatedValueOverrideMinor: 0 }))).toBe(0);
+  });
+});
+
+describe('the complementary line', () => {
+  test('of a short line is damaged 5/5/5', () => {
+    expect(buildComplementaryLine(SHORT_LINE, [])).toMatchObject({
+      condition: 'damaged',
+      qtyShipped: 5,
+      qtyReceived: 5,
+      qtyRejected: 5,
+    });
+  });
+
+  test('of a damaged line is short 10/0/0', () => {
+    expect(buildComplementaryLine(MIXED_LINE, [])).toMatchObject({
+      condition: 'short',
+      qtyShipped: 10,
+      qtyReceived: 0,
+      qtyRejected: 0,
+    });
+  });
+
+  test('is null once the product has a line with the other condition', () => {
+    expect(
+      buildComplementaryLine(MIXED_LINE, [{ ...SHORT_LINE, description: 'CARTON' }]),
+    ).toBeNull();
+  });
+
+  test.each([
+    ['another description', { ...SHORT_LINE, description: 'Crate' }],
+    ['another SKU', { ...SHORT_LINE, sku: 'B-2' }],
+    ['the same condition', MIXED_LINE],
+  ])('is still offered beside a line with %s', (_name, otherLine) => {
+    expect(buildComplementaryLine(MIXED_LINE, [otherLine])).not.toBeNull();
+  });
+});
+
+describe('limits', () => {
+  test('line 201 is rejected', () => {
+    const claim = buildTestClaim({ lines: Array(200).fill({}) });
+    expect(() => addLineItem(claim, 'new', buildLine({}))).toThrow(/lineItemLimit/);
+  });
+
+  test.each([false, true])(
+    'a total over 1,000,000,000.00 is rejected when resolved is %s',
+    (resolved) => {
+      const claim = buildTestClaim({
+        lines: [{ count: 100, unitValueMinor: 10_000_000_00, resolved }],
+      });
+      expect(() => addLineItem(claim, 'new', buildLine({ unitValueMinor: 1 }))).toThrow(
+        /lineTotalLimit/,
+      );
+    },
+  );
+});
+
+test('a restored line returns to its index', () => {
+  const claim = buildTestClaim({ lines: [{}, {}, {}] });
+  const lineItem = claim.lineItems[1];
+  expect(restoreLineItem(removeLineItem(claim, lineItem.id), lineItem)).toEqual(claim);
+});
+
+test('a restored line goes last if a new line has taken its sort order', () => {
+  const claim = buildTestClaim();
+  const [lineItem] = claim.lineItems;
+  const changedClaim = addLineItem(removeLineItem(claim, lineItem.id), 'new', buildLine({}));
+  expect(restoreLineItem(changedClaim, lineItem).lineItems).toMatchObject([
+    { id: 'new', sortOrder: 0 },
+    { id: lineItem.id, sortOrder: 1 },
+  ]);
+});

@@ -1,0 +1,115 @@
+import { version } from '../../package.json';
+import { getRelativeDate } from '../support/builders.js';
+import { launchApp } from '../support/launchApp.js';
+import { expectNoText, expectText, fillFields, getControl, tapControls } from '../support/user.js';
+
+async function saveSetting(label, text) {
+  await tapControls('Settings', label);
+  await fillFields({ [label]: text });
+  await tapControls('Save');
+}
+
+test.each([
+  ['Default claim window', '90', { defaultWindowDays: 90 }],
+  ['At-risk threshold', '0', { riskThresholdDays: 0 }],
+  ['Currency', 'cad', { currency: 'CAD' }],
+  ['Company name', ' Sample Co. ', { companyName: 'Sample Co.' }],
+  ['Packet header', 'One\nTwo', { packetHeader: 'One\nTwo' }],
+  ['Default receiver', 'Clerk', { defaultReceiver: 'Clerk' }],
+  ['Default location', 'Dock 3', { defaultLocation: 'Dock 3' }],
+  ['Disclaimer', '', { disclaimer: '' }],
+])('%s is stored', async (label, text, expected) => {
+  const app = await launchApp();
+  await saveSetting(label, text);
+  expect(await app.repository.readSettings()).toMatchObject(expected);
+});
+
+test('an invalid value gets a message and is not stored', async () => {
+  const app = await launchApp();
+  await saveSetting('Default claim window', '0');
+  expectText('Enter a whole number of days from 1 to 3,650.');
+  expect(await app.repository.readSettings()).toBeNull();
+});
+
+test('a new threshold reaches the Board at once', async () => {
+  await launchApp({ claims: [{ dueDate: getRelativeDate(20) }] });
+  await saveSetting('At-risk threshold', '30');
+  await tapControls('Board');
+  expectText('At risk');
+});
+
+test('a new claim window moves no saved date', async () => {
+  const app = await launchApp({ claims: [{}] });
+  await saveSetting('Default claim window', '30');
+  await tapControls('Board', 'Nearest deadline', 'Edit', 'Save Claim');
+  expect((await app.readClaim()).dueDate).toBe('2027-10-01');
+});
+
+describe('changing the currency with claims', () => {
+  beforeEach(async () => {
+    await launchApp({ claims: [{}] });
+    await saveSetting('Currency', 'eur');
+  });
+
+  test('says first that nothing is converted', () => {
+    expectText(/Nothing is converted/);
+  });
+
+  test('relabels the amounts when confirmed', async () => {
+    await tapControls('Change Currency', 'Board');
+    expectText('€10.00');
+  });
+
+  test('changes nothing when cancelled', async () => {
+    await tapControls('Cancel', 'Cancel', 'Discard', 'Board');
+    expectText('$10.00');
+  });
+});
+
+test('the version is the package version', async () => {
+  await launchApp();
+  await tapControls('Settings');
+  expectText(`Dockslip ${version} · Never uploads your records.`);
+});
+
+describe('Delete all data', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await launchApp({ claims: [{}], settings: { companyName: 'Sample Co.' } });
+    await tapControls('Settings', 'Delete all data');
+  });
+
+  async function confirmDeletion() {
+    await fillFields({ 'Type DELETE to confirm': 'Delete' });
+    await tapControls('Delete Everything');
+  }
+
+  test('is disabled until the word is typed', async () => {
+    await fillFields({ 'Type DELETE to confirm': 'DELET' });
+    expect(getControl('Delete Everything')).toBeDisabled();
+  });
+
+  test('resets the settings', async () => {
+    await confirmDeletion();
+    await tapControls('Settings');
+    expectNoText('Sample Co.');
+  });
+
+  test('removes the exported files', async () => {
+    await confirmDeletion();
+    expect(app.exportFiles.removeFiles).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps the records if the files cannot be removed', async () => {
+    app.exportFiles.removeFiles.mockRejectedValue(new Error('EBUSY'));
+    await confirmDeletion();
+    expect(await app.readClaims()).toHaveLength(1);
+  });
+
+  test('does not bring back the first-launch note', async () => {
+    await confirmDeletion();
+    await app.restartApp();
+    expectText('No claims yet');
+  });
+});

@@ -1,0 +1,83 @@
+import { buildLine, buildTestClaim, HEADER_FIELDS } from '../support/builders.js';
+import { startSqliteStore } from '../support/storage.js';
+
+const claim = buildTestClaim({
+  status: 'ready',
+  customEvidence: [{ label: 'Seal log', required: false }],
+});
+// More claims than fit in one INSERT, so that the export log spans several statements.
+const claims = [claim, ...Array.from({ length: 110 }, () => buildTestClaim())];
+const [lineItem] = claim.lineItems;
+const customItem = claim.evidenceItems.at(-1);
+
+const ARGUMENTS_BY_OPERATION = [
+  ['createClaim', HEADER_FIELDS],
+  ['updateClaim', claim.id, { vendor: 'Moss' }],
+  ['updateClaim', claim.id, { archived: true }],
+  ['updateClaim', claim.id, { estimatedValueOverrideMinor: 5 }],
+  ['setStatus', claim.id, 'paid'],
+  ['duplicateClaim', claim.id],
+  ['deleteClaim', claim.id],
+  ['addLineItem', claim.id, buildLine({})],
+  ['updateLineItem', claim.id, lineItem.id, { resolved: true }],
+  ['removeLineItem', claim.id, lineItem.id],
+  ['restoreLineItem', claim.id, { ...lineItem, id: 'deleted-line' }],
+  ['addEvidenceItem', claim.id, { label: 'Weight ticket', required: true }],
+  ['updateEvidenceItem', claim.id, customItem.id, { reference: 'Binder' }],
+  ['toggleEvidenceItem', claim.id, claim.evidenceItems[0].id],
+  ['removeEvidenceItem', claim.id, customItem.id],
+  ['restoreEvidenceItem', claim.id, { ...customItem, id: 'deleted-item', label: 'Tally' }],
+  ['logActivity', claims.map(({ id }) => id), { kind: 'exported', detail: 'CSV exported' }],
+  ['updateSettings', { currency: 'EUR' }],
+  ['discardDraft'],
+  ['deleteAllData'],
+];
+
+async function startScenario() {
+  const context = await startSqliteStore(claims);
+  await context.actions.updateSettings({ companyName: 'Sample Supply Co.' });
+  context.actions.scheduleDraftWrite({ carrier: 'Unsaved' });
+  await context.actions.flushDraftWrite();
+  return context;
+}
+
+describe.each(ARGUMENTS_BY_OPERATION.map(([name, ...args]) => [name, args]))('%s', (name, args) => {
+  let transactionStatements;
+  let expectedRowCounts;
+
+  const countRowsPerTable = (database) =>
+    Object.values(database.dumpTables()).map((rows) => rows.length);
+
+  beforeAll(async () => {
+    const { database, actions } = await startScenario();
+    const startIndex = database.statements.length;
+    await actions[name](...args);
+    transactionStatements = database.statements.slice(startIndex).filter((sql) => sql !== 'VACUUM');
+    expectedRowCounts = countRowsPerTable(database);
+  });
+
+  test('is one transaction', () => {
+    expect(transactionStatements.join('|')).toMatch(/^BEGIN(\|(INSERT|DELETE)[^|]+)+\|COMMIT$/);
+  });
+
+  test('changes neither the database nor the state, whichever statement fails', async () => {
+    const { database, store, actions } = await startScenario();
+    const [initialTables, initialState] = [database.dumpTables(), store.getState()];
+    for (const offset of transactionStatements.keys()) {
+      database.failStatement(offset);
+      await expect(actions[name](...args)).rejects.toThrow('disk I/O error');
+      expect(database.dumpTables()).toEqual(initialTables);
+      expect(store.getState()).toBe(initialState);
+    }
+  });
+
+  test('succeeds on the retry, whichever statement failed', async () => {
+    for (const offset of transactionStatements.keys()) {
+      const { database, actions } = await startScenario();
+      database.failStatement(offset);
+      await expect(actions[name](...args)).rejects.toThrow();
+      await actions[name](...args);
+      expect(countRowsPerTable(database)).toEqual(expectedRowCounts);
+    }
+  });
+});

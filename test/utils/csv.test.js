@@ -1,0 +1,46 @@
+import { encodeTextCell } from '../../src/utils/csv.js';
+
+test.each([
+  '=1+1',
+  '+1 555 010 0142',
+  '-5',
+  '@SUM(A1)',
+  "'quoted",
+  '07200000017',
+  '123456789012',
+  '10614141000004158',
+  '4.10',
+  '.5',
+  '12E3',
+  '10%',
+  '3-15',
+  '3/15/27',
+  'MAR-15',
+  '15-Mar',
+  'SEPT2',
+  '2027-01-10',
+  '1:30',
+  '1:30 PM',
+])('%j gets one leading apostrophe', (text) => {
+  expect(encodeTextCell(text)).toBe(`'${text}`);
+});
+
+test.each(['\tx', '\rx', '1,250'])('%j gets the apostrophe inside its quotes', (text) => {
+  expect(encodeTextCell(text)).toBe(`"'${text}"`);
+});
+
+test.each(['731190452', '12345678901', '0482-771936', 'Peña Supply', 'Dock 3', 'Market 15', 'E5'])(
+  '%j is exact',
+  (text) => {
+    expect(encodeTextCell(text)).toBe(text);
+  },
+);
+
+test.each([
+  ['Moss Paper, Inc.', '"Moss Paper, Inc."'],
+  ['24" tile', '"24"" tile"'],
+  ['one\ntwo', '"one\ntwo"'],
+  ['a;=1+1', '"a;=1+1"'],
+])('%j is quoted', (text, expected) => {
+  expect(encodeTextCell(text)).toBe(expected);
+});
