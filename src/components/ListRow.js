@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../theme/index.js';
-import { joinText } from '../utils/text.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import TouchTarget from './TouchTarget.js';
@@ -8,7 +7,8 @@ import WrapRow from './WrapRow.js';
 
 /**
  * `subtitle` is plain text, and `children` are richer content below the title. `value` sits beside
- * the text and moves below it when it does not fit. Without `onPress` the row is static.
+ * the text and moves below it when it does not fit. Without `onPress` the row is static; without
+ * `label` a screen reader reads its text.
  */
 export default function ListRow({
   leading,
@@ -18,7 +18,6 @@ export default function ListRow({
   subtitle,
   value,
   hasChevron = false,
-  label = joinText([title, subtitle], ', '),
   style,
   children,
   ...pressableProps
@@ -48,7 +47,7 @@ export default function ListRow({
 
   if (!pressableProps.onPress) return <View style={[styles.row, style]}>{content}</View>;
   return (
-    <TouchTarget label={label} style={[styles.row, style]} {...pressableProps}>
+    <TouchTarget style={[styles.row, style]} {...pressableProps}>
       {content}
     </TouchTarget>
   );

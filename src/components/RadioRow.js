@@ -2,11 +2,13 @@ import { colors } from '../theme/index.js';
 import Icon from './Icon.js';
 import ListRow from './ListRow.js';
 
-export default function RadioRow({ isSelected, disabled = false, ...props }) {
+export default function RadioRow({ title, isSelected, disabled = false, ...props }) {
   const radioIcon = isSelected ? 'radio-button-on' : 'radio-button-off';
   return (
     <ListRow
       role="radio"
+      title={title}
+      label={title}
       aria-checked={isSelected}
       disabled={disabled}
       titleColor={disabled ? colors.placeholder : undefined}

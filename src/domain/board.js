@@ -2,7 +2,7 @@ import { compareText } from '../utils/text.js';
 import { hasNextAction } from './claim.js';
 import { getDeadline } from './deadline.js';
 import { isBlockingEvidence } from './evidence.js';
-import { sortClaims } from './ordering.js';
+import { sortInBoardOrder } from './ordering.js';
 import { isReady } from './readiness.js';
 import { hasRunningDeadline, isActive, isOpen } from './status.js';
 import { calculateEstimatedValue, getUnresolvedLines } from './value.js';
@@ -22,7 +22,7 @@ function compareFiledClaims(left, right) {
 }
 
 export function buildBoard(claims, settings, today) {
-  const activeClaims = sortClaims(claims.filter(isActive), 'dueDate');
+  const activeClaims = sortInBoardOrder(claims.filter(isActive));
   const openClaims = activeClaims.filter(isOpen);
   const topClaim = openClaims.find(hasRunningDeadline) ?? null;
 

@@ -3,13 +3,17 @@ import { compareText } from '../utils/text.js';
 import { hasRunningDeadline } from './status.js';
 import { calculateEstimatedValue } from './value.js';
 
-const getSortKeys = memoizeByIdentity((claim) => ({
-  claim,
-  isRunning: hasRunningDeadline(claim),
-  dueDay: Number(claim.dueDate.replace(/-/g, '')),
-  valueMinor: calculateEstimatedValue(claim),
-  createdTime: Date.parse(claim.createdAt),
-}));
+function createSortKeys(claim) {
+  return {
+    claim,
+    isRunning: hasRunningDeadline(claim),
+    dueDay: Number(claim.dueDate.replace(/-/g, '')),
+    valueMinor: calculateEstimatedValue(claim),
+    createdTime: Date.parse(claim.createdAt),
+  };
+}
+
+const getSortKeys = memoizeByIdentity(createSortKeys);
 
 // Every order ends on the id, so that it does not depend on the order of loading.
 function compareByCreation(left, right) {
@@ -35,12 +39,18 @@ const COMPARATORS = {
 
 export const SORT_LABELS = { dueDate: 'Due date', value: 'Value', createdAt: 'Created date' };
 
-/** `sortKey` is a key of SORT_LABELS. The `dueDate` order is also the Board's. */
+function sortByKeys(sortKeys, compareKeys) {
+  return sortKeys.sort(compareKeys).map(({ claim }) => claim);
+}
+
+/** `sortKey` is a key of SORT_LABELS. */
 export function sortClaims(claims, sortKey) {
-  return claims
-    .map(getSortKeys)
-    .sort(COMPARATORS[sortKey])
-    .map(({ claim }) => claim);
+  return sortByKeys(claims.map(getSortKeys), COMPARATORS[sortKey]);
+}
+
+/** The `dueDate` order without the cache, which costs more than it saves on the Board's few claims. */
+export function sortInBoardOrder(claims) {
+  return sortByKeys(claims.map(createSortKeys), compareByDeadline);
 }
 
 /** Computes the cached sort keys of `claims` ahead of the first sort. */

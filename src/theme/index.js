@@ -18,6 +18,7 @@ export const colors = {
   dangerOutline: '#fecaca',
   warning: '#b45309',
   success: '#047857',
+  transparent: 'transparent',
   backdrop: 'rgba(15, 23, 42, 0.55)',
 };
 

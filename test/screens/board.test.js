@@ -6,7 +6,6 @@ import {
   changeAppState,
   expectNoText,
   expectText,
-  getControl,
   tapControls,
 } from '../support/user.js';
 
@@ -51,7 +50,9 @@ test('a late next action is marked', async () => {
 
 test('a filed claim shows its value, age and next action', async () => {
   await launchApp({ claims: [FILED_CLAIM] });
-  expect(getControl(/Filed 34 days ago/)).toHaveTextContent(/Jan 14: Call.*\$10\.00/);
+  expect(screen.getByRole('button', { name: /Filed 34 days ago/ })).toHaveTextContent(
+    /Jan 14: Call.*\$10\.00/,
+  );
 });
 
 test('with only closed claims, no deadline is pending', async () => {
@@ -62,8 +63,8 @@ test('with only closed claims, no deadline is pending', async () => {
 
 test.each([
   ['Nearest deadline', BLOCKED_CLAIM],
-  [/, missing /, BLOCKED_CLAIM],
-  [/^Call, /, BLOCKED_CLAIM],
+  [/ missing$/, BLOCKED_CLAIM],
+  ['Call', BLOCKED_CLAIM],
   [/Filed 34/, FILED_CLAIM],
 ])('tapping %s opens Claim Detail', async (label, claimFields) => {
   await launchApp({ claims: [claimFields] });
@@ -73,9 +74,9 @@ test.each([
 
 test('a long section shows five rows and expands to all', async () => {
   await launchApp({ claims: Array(7).fill(BLOCKED_CLAIM) });
-  expect(screen.getAllByLabelText(/, missing /)).toHaveLength(5);
+  expect(screen.getAllByLabelText(/ missing$/)).toHaveLength(5);
   await tapControls('Show all 7: Blocking proof');
-  expect(screen.getAllByLabelText(/, missing /)).toHaveLength(7);
+  expect(screen.getAllByLabelText(/ missing$/)).toHaveLength(7);
 });
 
 describe('today', () => {

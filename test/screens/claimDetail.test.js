@@ -107,7 +107,9 @@ test('the next action is edited from its row', async () => {
   await tapControls('Add a next action');
   await fillFields({ 'Next action': 'Call the desk' });
   await tapControls('Tomorrow', 'Save');
-  expect(getControl(/^Call the desk/)).toHaveAccessibleName('Call the desk, Tomorrow');
+  expect(screen.getByRole('button', { name: 'Call the desk' })).toHaveTextContent(
+    /Call the deskTomorrow/,
+  );
 });
 
 test('Show all lists the older activity', async () => {

@@ -105,7 +105,7 @@ describe.each([
   });
 
   test('hides the notice once the second line exists', async () => {
-    await tapControls(actionTitle, 'Save Line', new RegExp(`^Tile, ${type}`, 'i'));
+    await tapControls(actionTitle, 'Save Line', new RegExp(`^${type} · `, 'i'));
     expectNoText(notice);
   });
 });

@@ -23,10 +23,16 @@ export function fireAndSettle(element, eventName, ...args) {
   return runAndSettle(() => fireEvent(element, eventName, ...args));
 }
 
-/** Returns the last match, because a sheet or a dialog renders after the screen below it. */
+/**
+ * Finds a control by its label, its label followed by a value, or its text. Returns the last match,
+ * because a sheet or a dialog renders after the screen below it.
+ */
 export function getControl(label) {
-  const labelledElements = screen.queryAllByLabelText(label);
-  return (labelledElements.length > 0 ? labelledElements : screen.getAllByText(label)).at(-1);
+  return (
+    screen.queryAllByLabelText(label).at(-1) ??
+    screen.queryAllByLabelText(new RegExp(`^${label}, `)).at(-1) ??
+    screen.getAllByText(label).at(-1)
+  );
 }
 
 export async function tapControls(...labels) {

@@ -7,7 +7,7 @@ import TouchTarget from '../TouchTarget.js';
 
 function renderItems(labelByValue) {
   return Object.entries(labelByValue).map(([value, label]) => (
-    <Picker.Item key={value} value={value} label={label} />
+    <Picker.Item key={value} value={value} label={label} color={colors.text} />
   ));
 }
 
@@ -27,7 +27,7 @@ function WheelPicker({ label, options, value, onChange, children }) {
 
   return (
     <>
-      <TouchTarget label={label} aria-valuetext={options[value]} onPress={openSheet}>
+      <TouchTarget label={`${label}, ${options[value]}`} onPress={openSheet}>
         {children}
       </TouchTarget>
       {shownValue !== null && (
@@ -69,6 +69,12 @@ export default function OptionPicker(props) {
 const styles = StyleSheet.create({
   item: { color: colors.text },
   anchor: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  // Not 0: TalkBack skips a fully transparent view.
-  dropdown: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
+  // Invisible, but with a non-zero opacity: TalkBack skips a fully transparent view.
+  dropdown: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    color: colors.transparent,
+    opacity: 0.01,
+  },
 });

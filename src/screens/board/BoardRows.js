@@ -23,20 +23,21 @@ export const BlockedClaimRow = memo(function BlockedClaimRow({ claim }) {
   const title = joinText([claim.carrier, formatReference(claim)]);
   const labels = listMissingProof(claim);
   const hiddenCount = labels.length - MAX_CHIP_COUNT;
+  const chipTexts =
+    hiddenCount > 0 ? [...labels.slice(0, MAX_CHIP_COUNT), `${hiddenCount} more`] : labels;
 
   return (
     <ListRow
       title={title}
       titleLineCount={2}
-      label={`${title}, missing ${labels.join(', ')}`}
+      label={`${title}: ${chipTexts.join(', ')} missing`}
       hasChevron
       onPress={useOpenClaim(claim.id)}
     >
       <WrapRow gap={6} style={styles.chips}>
-        {labels.slice(0, MAX_CHIP_COUNT).map((label) => (
-          <ToneChip key={label} text={label} tone="warning" />
+        {chipTexts.map((text, index) => (
+          <ToneChip key={index} text={text} tone="warning" />
         ))}
-        {hiddenCount > 0 && <ToneChip text={`${hiddenCount} more`} />}
       </WrapRow>
     </ListRow>
   );
@@ -72,7 +73,6 @@ export const FiledClaimRow = memo(function FiledClaimRow({ claim }) {
       titleLineCount={2}
       subtitle={subtitle}
       value={<AppText variant="amount">{valueText}</AppText>}
-      label={joinText([claim.carrier, valueText, subtitle, followUp?.text], ', ')}
       hasChevron
       onPress={useOpenClaim(claim.id)}
     >

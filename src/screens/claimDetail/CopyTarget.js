@@ -1,18 +1,11 @@
 import TouchTarget from '../../components/TouchTarget.js';
 import { useDependencies } from '../../context/DependenciesContext.js';
 import { useToast } from '../../context/ToastContext.js';
-import { joinText } from '../../utils/text.js';
 
 const COPY_ACTIONS = [{ name: 'copy', label: 'Copy' }];
 
 /** Copies `text` on a long press, or through the Copy action of a screen reader. */
-export default function CopyTarget({
-  name,
-  text,
-  detail,
-  label = joinText([`${name}: ${text}`, detail], ', '),
-  ...props
-}) {
+export default function CopyTarget({ name, text, label = `${name}: ${text}`, ...props }) {
   const { copyText } = useDependencies();
   const { reportSuccess, reportFailure } = useToast();
 

@@ -60,13 +60,11 @@ function DeadlineMetric({ claim }) {
   const dueText = formatDate(claim.dueDate);
   const countdown = formatCountdown(deadline);
 
+  const [label, value] = countdown ? [`Due ${dueText}`, countdown] : ['Due date', dueText];
+
   return (
-    <CopyTarget name="Due date" text={dueText} detail={countdown} style={styles.metric}>
-      <Metric
-        label={countdown ? `Due ${dueText}` : 'Due date'}
-        value={countdown || dueText}
-        color={tones[TONE_BY_RISK[deadline.risk]].emphasis}
-      />
+    <CopyTarget name="Due date" text={dueText} label={`${label}: ${value}`} style={styles.metric}>
+      <Metric label={label} value={value} color={tones[TONE_BY_RISK[deadline.risk]].emphasis} />
     </CopyTarget>
   );
 }
@@ -79,7 +77,12 @@ function HeaderCard({ claim }) {
     <SectionCard isFlush>
       <View style={styles.summary}>
         <WrapRow isSpread rowGap={0} style={styles.titleRow}>
-          <CopyTarget name="Carrier" text={claim.carrier} detail={typeText} style={styles.title}>
+          <CopyTarget
+            name="Carrier"
+            text={claim.carrier}
+            label={`Carrier: ${claim.carrier}, ${typeText}`}
+            style={styles.title}
+          >
             <AppText variant="title" numberOfLines={3}>
               {claim.carrier}
             </AppText>

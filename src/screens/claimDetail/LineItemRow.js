@@ -43,7 +43,6 @@ function LineItemRow({ lineItem }) {
       disabled={isSwipedOpen}
       title={name}
       subtitle={subtitle}
-      label={joinText([name, subtitle, valueText, note?.text], ', ')}
       value={
         <AppText variant="amount" style={lineItem.resolved && styles.resolvedValue}>
           {valueText}

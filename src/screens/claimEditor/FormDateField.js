@@ -49,7 +49,7 @@ export default function FormDateField({ form, name, label, isRequired, onChanged
   const error = fieldState.error?.message;
   return (
     <FieldFrame ref={frameRef} label={label} isRequired={isRequired} error={error}>
-      <TouchTarget label={label} accessibilityValue={{ text: dateText }} onPress={openDialog}>
+      <TouchTarget label={`${label}, ${dateText}`} onPress={openDialog}>
         <FieldBox isFocused={isOpen} isInvalid={Boolean(error)}>
           <AppText color={field.value ? colors.text : colors.placeholder}>{dateText}</AppText>
           <Icon name="calendar-outline" />

@@ -37,6 +37,7 @@ function EvidenceRow({ item }) {
         accessibilityHint={detail}
         leading={<Icon size={28} {...ICON_BY_STATE[item.state]} />}
         title={item.label}
+        label={item.label}
         onPress={() => trackWrite(toggleEvidenceItem(item.claimId, item.id))}
         style={styles.toggle}
       >

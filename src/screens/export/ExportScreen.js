@@ -45,7 +45,6 @@ function OptionGroup({ title, options, value, onChange }) {
           <RadioRow
             key={key}
             {...rowProps}
-            label={rowProps.title}
             accessibilityHint={rowProps.subtitle}
             isSelected={key === value}
             onPress={() => onChange(key)}

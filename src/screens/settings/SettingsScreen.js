@@ -31,8 +31,7 @@ function SettingRow({ name, value, onPress }) {
   return (
     <ListRow
       title={label}
-      label={label}
-      accessibilityValue={{ text: valueText }}
+      label={`${label}, ${valueText}`}
       value={isInline && valueElement}
       hasChevron
       onPress={onPress}

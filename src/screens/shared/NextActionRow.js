@@ -5,7 +5,6 @@ import { useToday } from '../../context/TodayContext.js';
 import { getNextActionText } from '../../domain/claim.js';
 import { describeActionDate } from '../../domain/deadline.js';
 import { colors } from '../../theme/index.js';
-import { joinText } from '../../utils/text.js';
 
 export default function NextActionRow({ nextAction, nextActionDate, carrier, onPress }) {
   const title = getNextActionText({ nextAction });
@@ -15,7 +14,6 @@ export default function NextActionRow({ nextAction, nextActionDate, carrier, onP
     <ListRow
       leading={<DateBadge date={nextActionDate} isLate={isLate} />}
       title={title}
-      label={joinText([title, text, carrier], ', ')}
       hasChevron
       onPress={onPress}
     >
