@@ -24,7 +24,7 @@ export function createDriver(page) {
     },
 
     async pickDate(label, date) {
-      await findControl(label).click();
+      await findControl(new RegExp(`^${label}, `)).click();
       await page.getByLabel('Date', { exact: true }).fill(date);
       await findControl('Done').click();
     },

@@ -57,7 +57,7 @@ async function captureTopClaim(user, captureScreen) {
   await user.tapControl(/^Estimated value/);
   await captureScreen('sheet-estimate');
   await user.tapControl('Close');
-  await user.tapFirst(/, Damaged · /);
+  await user.tapFirst(/ Damaged · /);
   await captureScreen('line', true);
   await user.tapControl('Cancel');
   await user.tapControl('Edit');
@@ -83,7 +83,7 @@ async function captureTopClaim(user, captureScreen) {
   await captureScreen('claims');
   await user.openTab('Settings');
   await captureScreen('settings');
-  await user.tapControl('Packet header');
+  await user.tapControl(/^Packet header,/);
   await captureScreen('setting-editor');
   await user.tapControl('Cancel');
   await user.tapControl('Export CSV');
@@ -96,7 +96,7 @@ async function captureInteractions(user, captureScreen) {
   await captureScreen('editor-suggestions');
   await user.tapControl('Northline Freight');
   await user.fillFields({ 'PRO number': '0482771936' });
-  await user.tapControl('Delivery date');
+  await user.tapControl(/^Delivery date,/);
   await captureScreen('sheet-date-stand-in');
   await user.tapControl('Close');
   await user.pickDate('Due date', '2030-01-01');
@@ -129,7 +129,7 @@ async function captureInteractions(user, captureScreen) {
   await user.fillFields({ Search: 'zzz' });
   await captureScreen('claims-no-results');
   await user.openTab('Settings');
-  await user.tapControl('Currency');
+  await user.tapControl(/^Currency,/);
   await user.fillFields({ Currency: 'euro' });
   await user.tapControl('Save');
   await captureScreen('setting-error');
@@ -175,7 +175,7 @@ async function captureActivityError(user, captureScreen) {
 
 async function captureRenderError(user, captureScreen) {
   await user.tapControl('New Claim');
-  await user.tapControl('Delivery date');
+  await user.tapControl(/^Delivery date,/);
   await captureScreen('screen');
 }
 

@@ -70,7 +70,7 @@ test('6. missing evidence disables Ready and is named on the Board', async () =>
   expectText('Still missing: Commercial invoice, Photos taken');
   await tapControls('Close', 'Back', 'Board');
   expectText('Blocking proof');
-  expect(getControl(/, missing /)).toHaveTextContent(
+  expect(getControl(/ missing$/)).toHaveTextContent(
     /Northline Freight.*Commercial invoice.*Photos taken/,
   );
 });

@@ -1,0 +1,189 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { after, before, test } from 'node:test';
+import { parse } from 'csv-parse/sync';
+import { startPreview } from '../../scripts/browser.mjs';
+import { SCENES } from '../../scripts/screenshotScenes.mjs';
+import { openAuditedPage } from './auditedDriver.mjs';
+
+const DAY_MS = 86_400_000;
+let preview;
+
+before(async () => {
+  preview = await startPreview();
+});
+after(() => preview.stopPreview());
+
+function testJourney(name, query, runJourney) {
+  test(name, async () => {
+    const { user, problems } = await openAuditedPage(preview, query);
+    await runJourney(user);
+    await user.page.context().close();
+    assert.deepEqual([...problems], []);
+  });
+}
+
+function getRelativeDate(dayOffset) {
+  const date = new Date();
+  date.setDate(date.getDate() + dayOffset);
+  return date.toLocaleDateString('sv');
+}
+
+async function startFirstClaim(user, type) {
+  await user.tapControl('Get Started');
+  await user.tapControl('New Claim');
+  await user.chooseOption('Claim type', type);
+  await user.fillFields({ Carrier: 'Northline Freight', 'PRO number': '0482-771936' });
+}
+
+async function startFirstLine(user, type, textByLabel) {
+  await startFirstClaim(user, type);
+  await user.tapControl('Save Claim');
+  await user.tapControl('Add line');
+  await user.fillFields(textByLabel);
+}
+
+const waitForEstimate = (user, text) => user.findControl(`Estimated value: ${text}`).waitFor();
+
+async function downloadFile(user, buttonTitle) {
+  const downloadPromise = user.page.waitForEvent('download');
+  await user.tapControl(buttonTitle);
+  return readFile(await (await downloadPromise).path());
+}
+
+testJourney(
+  'concealed damage found days later is on the Board after a reload',
+  '',
+  async (user) => {
+    await startFirstClaim(user, 'Damaged');
+    await user.pickDate('Delivery date', getRelativeDate(-4));
+    await user.pickDate('Due date', getRelativeDate(1));
+    await user.tapControl('Save Claim');
+    await user.tapControl('Add line');
+    await user.fillFields({
+      Description: 'Sink',
+      Shipped: '12',
+      Rejected: '3',
+      'Unit value': '$178',
+    });
+    await user.tapControl('Save Line');
+    await user.tapControl(/^Options for Signed delivery receipt/);
+    await user.tapControl('Not applicable', 'radio');
+    await user.tapControl('Save');
+    await user.tapControl('Photos taken', 'checkbox');
+    await user.waitForText('Evidence · 2 of 4 required');
+
+    await user.page.reload();
+    await user.waitForText('1 day left');
+    await user.waitForText('$534.00');
+    await user.findControl(/Bill of lading, Commercial invoice missing$/).waitFor();
+  },
+);
+
+testJourney('a shortage whose cartons turn up', '', async (user) => {
+  await startFirstLine(user, 'Short', {
+    Description: 'Paper',
+    Shipped: '80',
+    Received: '68',
+    'Unit value': '34,40',
+  });
+  await user.tapControl('Save Line');
+  await waitForEstimate(user, '$412.80');
+  await user.tapControl(/^Paper/);
+  await user.tapControl('Resolved', 'switch');
+  await user.tapControl('Save Line');
+  await waitForEstimate(user, '$0.00');
+  await user.tapControl(/^Status/);
+  await user.tapControl('Withdrawn', 'radio');
+  await user.tapControl('Back');
+  await user.waitForText('No deadline pending');
+});
+
+testJourney('a refused pallet, through to a copied packet', '', async (user) => {
+  await startFirstLine(user, 'Rejected', {
+    Description: 'Pallet of fixtures',
+    Shipped: '48',
+    'Unit value': '20',
+  });
+  await user.tapControl('All of them');
+  await user.tapControl('Save Line');
+  for (const name of [/^Signed delivery/, 'Bill of lading', 'Commercial invoice']) {
+    await user.tapControl(name, 'checkbox');
+  }
+  await user.tapControl('Mark as Ready');
+  await user.tapControl('Preview Packet');
+  await user.tapControl('Copy');
+  await user.waitForText('Packet copied');
+  assert.match(
+    await user.page.evaluate(() => navigator.clipboard.readText()),
+    /48 x \$20\.00 = \$960\.00/,
+  );
+  assert.match(String(await downloadFile(user, 'Share Text')), /Estimated total: \$960\.00/);
+});
+
+testJourney('one product both short and damaged', '', async (user) => {
+  await startFirstLine(user, 'Damaged', {
+    Description: 'Tile',
+    Shipped: '100',
+    Received: '90',
+    Rejected: '5',
+    'Unit value': '12',
+  });
+  await user.tapControl('Save & Add Short Line');
+  await user.waitForText('10 short × $12.00');
+  await user.tapControl('Save Line');
+  await waitForEstimate(user, '$180.00');
+});
+
+testJourney('a claim filed and chased for months', 'sample', async (user) => {
+  await user.tapControl(/Send packet to the claims desk/);
+  await user.tapControl(/^Status/);
+  await user.tapControl('Filed', 'radio');
+  await user.tapControl(/Send packet to the claims desk/);
+  await user.fillFields({ 'Next action': 'Chase the claims desk' });
+  await user.tapControl('30 days');
+  await user.tapControl('Save');
+
+  await user.page.clock.setSystemTime(Date.now() + 90 * DAY_MS);
+  await user.page.reload();
+  await user.tapControl(/^Ridgeway Express.*Filed (89|90|91) days ago.*days late: Chase/);
+  await user.tapControl(/^Status/);
+  await user.tapControl('Paid', 'radio');
+  await user.tapControl('Archive');
+  await user.tapControl('Back');
+  await user.openTab('Claims');
+  await user.fillFields({ Search: '731190452' });
+  await user.findControl(/Ridgeway Express.*Paid.*Archived/).waitFor();
+});
+
+testJourney('a month-end export, then Delete all data', 'sample', async (user) => {
+  const exportRows = async () =>
+    parse(await downloadFile(user, 'Export CSV'), { bom: true, columns: true });
+  await user.openTab('Claims');
+  await user.fillFields({ Search: 'pena' });
+  await user.tapControl('Export');
+  assert.equal((await exportRows()).length, 7);
+  await user.tapControl('Filtered claims', 'radio');
+  await user.tapControl('Line items', 'radio');
+  assert.deepEqual(
+    (await exportRows()).map((row) => [row.pro_number, row.line_value]),
+    [["'07200000017", '378.50']],
+  );
+
+  await user.tapControl('Back');
+  await user.openTab('Settings');
+  await user.tapControl('Delete all data');
+  await user.fillFields({ 'Type DELETE to confirm': 'delete' });
+  await user.tapControl('Delete Everything');
+  await user.waitForText('No claims yet');
+  await user.page.reload();
+  await user.waitForText('No claims yet');
+});
+
+// The render error scene logs its injected error to the console by design.
+const { 'render-error': _renderErrorScene, ...auditedScenes } = SCENES;
+for (const [name, { query, runScene }] of Object.entries(auditedScenes)) {
+  testJourney(`every state of the "${name}" scene passes the audit`, query, (user) =>
+    runScene(user, user.auditScreen),
+  );
+}
