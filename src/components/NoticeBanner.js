@@ -18,10 +18,11 @@ export default function NoticeBanner({
   message,
   actionTitle,
   onAction,
+  style,
 }) {
   const { text, tint } = tones[tone];
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: tint }]}>
+    <View aria-live="polite" style={[styles.banner, { backgroundColor: tint }, style]}>
       <Icon name={icon} color={text} />
       <View style={styles.content}>
         <AppText variant="label" color={text} style={styles.title}>

@@ -51,6 +51,11 @@ export function joinText(parts, separator = ' · ') {
   return parts.filter(Boolean).join(separator);
 }
 
+/** Shortens `text` for display, which spares laying out characters that would be clipped. */
+export function truncateText(text, maxLength) {
+  return text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;
+}
+
 export function compareText(left, right) {
   if (left === right) return 0;
   return left < right ? -1 : 1;

@@ -6,11 +6,15 @@ import RowGroup from '../../components/RowGroup.js';
 import TitledSection from '../../components/TitledSection.js';
 import { hasNextAction } from '../../domain/claim.js';
 import { colors } from '../../theme/index.js';
+import { truncateText } from '../../utils/text.js';
 import NextActionRow from '../shared/NextActionRow.js';
+
+const MAX_NOTES_PREVIEW_LENGTH = 600;
 
 function FollowUpSection({ claimId, nextAction, nextActionDate, notes }) {
   const navigation = useNavigation();
   const openEditor = () => navigation.navigate('EditClaim', { claimId, isFollowUpOnly: true });
+  const notesPreview = truncateText(notes, MAX_NOTES_PREVIEW_LENGTH);
   const rowProps = { hasChevron: true, titleColor: colors.primary, onPress: openEditor };
 
   return (
@@ -26,8 +30,8 @@ function FollowUpSection({ claimId, nextAction, nextActionDate, notes }) {
           <ListRow title="Add a next action" {...rowProps} />
         )}
         {notes ? (
-          <ListRow label={`Notes: ${notes}`} {...rowProps}>
-            <AppText numberOfLines={8}>{notes}</AppText>
+          <ListRow label={`Notes: ${notesPreview}`} {...rowProps}>
+            <AppText numberOfLines={8}>{notesPreview}</AppText>
           </ListRow>
         ) : (
           <ListRow title="Add notes" {...rowProps} />

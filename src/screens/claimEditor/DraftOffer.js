@@ -4,7 +4,7 @@ import ScrollBody from '../../components/ScrollBody.js';
 import { useActions } from '../../context/StoreContext.js';
 import { formatReference } from '../../domain/claim.js';
 import { formatDate } from '../../utils/calendarDate.js';
-import { joinText } from '../../utils/text.js';
+import { joinText, truncateText } from '../../utils/text.js';
 import StackScreenFrame from '../shared/StackScreenFrame.js';
 import useGuardedAction from '../shared/useGuardedAction.js';
 
@@ -15,8 +15,8 @@ export default function DraftOffer({ draft, onContinue, onDiscarded }) {
   const { runAction, isBusy } = useGuardedAction();
   const summary = joinText(
     [
-      draft.carrier.slice(0, MAX_PREVIEW_LENGTH),
-      formatReference(draft).slice(0, MAX_PREVIEW_LENGTH),
+      truncateText(draft.carrier, MAX_PREVIEW_LENGTH),
+      truncateText(formatReference(draft), MAX_PREVIEW_LENGTH),
       `Delivered ${formatDate(draft.deliveryDate)}`,
     ],
     '\n',

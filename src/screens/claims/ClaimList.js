@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useStoreValue } from '../../context/StoreContext.js';
 import { contentColumn, sizes, spacing } from '../../theme/index.js';
@@ -8,7 +8,7 @@ import NoResultsPanel from './NoResultsPanel.js';
 
 const renderClaim = ({ item }) => <ClaimRow claim={item} />;
 
-export default function ClaimList({ claims, listOptions }) {
+function ClaimList({ claims, listOptions }) {
   const isHistoryLoaded = useStoreValue((state) => state.historyStatus === 'loaded');
   const listRef = useRef(null);
 
@@ -34,6 +34,8 @@ export default function ClaimList({ claims, listOptions }) {
     />
   );
 }
+
+export default memo(ClaimList);
 
 const styles = StyleSheet.create({
   list: {

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import TopBarButton from '../../components/TopBarButton.js';
 import useKeyboardVisibility from '../../components/useKeyboardVisibility.js';
 import { useAllClaims, useStoreValue } from '../../context/StoreContext.js';
@@ -20,7 +20,8 @@ function useFocusedValue(value) {
 
 export default function ClaimsScreen({ navigation }) {
   const hasClaims = useStoreValue(hasAnyClaim);
-  const listOptions = useStoreValue((state) => state.listOptions);
+  // Deferred, so that a keystroke is echoed in its own frame and the rows follow.
+  const listOptions = useDeferredValue(useStoreValue((state) => state.listOptions));
   const { listedClaims } = useListedClaims(useFocusedValue(useAllClaims()), listOptions);
   const isKeyboardVisible = useKeyboardVisibility();
 
@@ -39,7 +40,7 @@ export default function ClaimsScreen({ navigation }) {
     >
       {hasClaims ? (
         <>
-          <ListControls listOptions={listOptions} resultCount={listedClaims.length} />
+          <ListControls resultCount={listedClaims.length} />
           <ClaimList claims={listedClaims} listOptions={listOptions} />
         </>
       ) : (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import BoxedInput from '../../components/fields/BoxedInput.js';
@@ -5,29 +6,37 @@ import OptionPicker from '../../components/fields/OptionPicker.js';
 import Icon from '../../components/Icon.js';
 import IconButton from '../../components/IconButton.js';
 import WrapRow from '../../components/WrapRow.js';
-import { useActions } from '../../context/StoreContext.js';
-import { FILTER_LABELS } from '../../domain/claimList.js';
+import { useActions, useStoreValue } from '../../context/StoreContext.js';
+import { DEFAULT_LIST_OPTIONS, FILTER_LABELS } from '../../domain/claimList.js';
 import { SORT_LABELS } from '../../domain/ordering.js';
 import { colors, contentColumn, radii, spacing } from '../../theme/index.js';
 import { formatCount } from '../../utils/quantity.js';
 
-function PickerPill({ text, isActive = false, ...pickerProps }) {
+const PickerPill = memo(function PickerPill({ optionName, label, options, prefix = '' }) {
+  const { setListOptions } = useActions();
+  const value = useStoreValue((state) => state.listOptions[optionName]);
+  const isActive = value !== DEFAULT_LIST_OPTIONS[optionName];
   const color = isActive ? colors.primary : colors.text;
   return (
-    <OptionPicker {...pickerProps}>
+    <OptionPicker
+      label={label}
+      options={options}
+      value={value}
+      onChange={(chosenValue) => setListOptions({ [optionName]: chosenValue })}
+    >
       <View style={[styles.pill, isActive && styles.activePill]}>
         <AppText variant="label" color={color}>
-          {text}
+          {prefix + options[value]}
         </AppText>
         <Icon name="chevron-down" size={15} color={color} />
       </View>
     </OptionPicker>
   );
-}
+});
 
-export default function ListControls({ listOptions, resultCount }) {
+const SearchField = memo(function SearchField() {
   const { setListOptions } = useActions();
-  const { query, filterKey, sortKey } = listOptions;
+  const query = useStoreValue((state) => state.listOptions.query);
 
   const clearButton = (
     <IconButton
@@ -40,35 +49,28 @@ export default function ListControls({ listOptions, resultCount }) {
   );
 
   return (
+    <BoxedInput
+      label="Search"
+      placeholder="PRO, BOL, vendor or carrier"
+      value={query}
+      onChangeText={(text) => setListOptions({ query: text })}
+      leading={<Icon name="search" />}
+      trailing={query !== '' && clearButton}
+      returnKeyType="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      spellCheck={false}
+    />
+  );
+});
+
+export default function ListControls({ resultCount }) {
+  return (
     <View style={styles.controls}>
-      <BoxedInput
-        label="Search"
-        placeholder="PRO, BOL, vendor or carrier"
-        value={query}
-        onChangeText={(text) => setListOptions({ query: text })}
-        leading={<Icon name="search" />}
-        trailing={query !== '' && clearButton}
-        returnKeyType="search"
-        autoCapitalize="none"
-        autoCorrect={false}
-        spellCheck={false}
-      />
+      <SearchField />
       <WrapRow gap={spacing.sm} rowGap={0} style={styles.pills}>
-        <PickerPill
-          label="Status filter"
-          text={FILTER_LABELS[filterKey]}
-          isActive={filterKey !== 'all'}
-          options={FILTER_LABELS}
-          value={filterKey}
-          onChange={(value) => setListOptions({ filterKey: value })}
-        />
-        <PickerPill
-          label="Sort"
-          text={`Sort: ${SORT_LABELS[sortKey]}`}
-          options={SORT_LABELS}
-          value={sortKey}
-          onChange={(value) => setListOptions({ sortKey: value })}
-        />
+        <PickerPill optionName="filterKey" label="Status filter" options={FILTER_LABELS} />
+        <PickerPill optionName="sortKey" label="Sort" options={SORT_LABELS} prefix="Sort: " />
         <AppText variant="caption" aria-live="polite" style={styles.count}>
           {formatCount(resultCount, 'claim')}
         </AppText>

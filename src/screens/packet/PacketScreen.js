@@ -1,17 +1,15 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import ActionButton from '../../components/ActionButton.js';
-import AppText from '../../components/AppText.js';
 import ColumnRow from '../../components/ColumnRow.js';
 import NoticeBanner from '../../components/NoticeBanner.js';
-import ScrollBody from '../../components/ScrollBody.js';
-import SectionCard from '../../components/SectionCard.js';
 import { useClaim, useSettings } from '../../context/StoreContext.js';
 import { useToday } from '../../context/TodayContext.js';
 import { buildPacketText } from '../../domain/packet.js';
 import { listBlockers } from '../../domain/readiness.js';
 import { spacing } from '../../theme/index.js';
 import StackScreenFrame from '../shared/StackScreenFrame.js';
+import PacketPreview from './PacketPreview.js';
 import usePacketDelivery from './usePacketDelivery.js';
 
 export default function PacketScreen({ navigation, route }) {
@@ -24,6 +22,27 @@ export default function PacketScreen({ navigation, route }) {
   );
   const { copyPacket, sharePacket, isSharing } = usePacketDelivery(claim, packetText);
   const blockers = listBlockers(claim);
+
+  const notices = (
+    <>
+      {blockers.length > 0 && (
+        <NoticeBanner
+          style={styles.notice}
+          title="Not ready yet. You can still copy it."
+          message={`Missing: ${blockers.join(', ')}`}
+        />
+      )}
+      {!settings.companyName && !settings.packetHeader && (
+        <NoticeBanner
+          style={styles.notice}
+          tone="info"
+          title="This packet doesn’t say who it is from."
+          actionTitle="Add Company Name"
+          onAction={() => navigation.navigate('SettingEditor', { name: 'companyName' })}
+        />
+      )}
+    </>
+  );
 
   return (
     <StackScreenFrame
@@ -41,36 +60,11 @@ export default function PacketScreen({ navigation, route }) {
         </ColumnRow>
       }
     >
-      <ScrollBody>
-        {blockers.length > 0 && (
-          <NoticeBanner
-            title="Not ready yet. You can still copy it."
-            message={`Missing: ${blockers.join(', ')}`}
-          />
-        )}
-        {!settings.companyName && !settings.packetHeader && (
-          <NoticeBanner
-            tone="info"
-            title="This packet doesn’t say who it is from."
-            actionTitle="Add Company Name"
-            onAction={() => navigation.navigate('SettingEditor', { name: 'companyName' })}
-          />
-        )}
-        <SectionCard>
-          {/* One Text per paragraph: a very tall Text exceeds the size that a view can draw. */}
-          <View tabIndex={0} style={styles.paragraphs}>
-            {packetText.split(/\n{2,}/).map((paragraph, index) => (
-              <AppText key={index} variant="detail" selectable>
-                {paragraph}
-              </AppText>
-            ))}
-          </View>
-        </SectionCard>
-      </ScrollBody>
+      <PacketPreview text={packetText} header={notices} />
     </StackScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  paragraphs: { gap: spacing.lg },
+  notice: { marginBottom: spacing.md },
 });

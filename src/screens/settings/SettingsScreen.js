@@ -7,6 +7,7 @@ import ScrollBody from '../../components/ScrollBody.js';
 import TitledSection from '../../components/TitledSection.js';
 import { useSettings } from '../../context/StoreContext.js';
 import { colors } from '../../theme/index.js';
+import { truncateText } from '../../utils/text.js';
 import TabScreenFrame from '../shared/TabScreenFrame.js';
 import { SETTING_FIELDS } from './settingFields.js';
 
@@ -17,10 +18,12 @@ const SETTING_NAMES_BY_GROUP = {
 
 // A longer value is shown below its label instead of beside it.
 const MAX_INLINE_VALUE_LENGTH = 18;
+const MAX_PREVIEW_LENGTH = 100;
 
 function SettingRow({ name, value, onPress }) {
   const { label, formatValue = String } = SETTING_FIELDS[name];
-  const valueText = formatValue(value).replace(/\s+/g, ' ') || 'Not set';
+  const valueText =
+    truncateText(formatValue(value), MAX_PREVIEW_LENGTH).replace(/\s+/g, ' ') || 'Not set';
   const isInline = valueText.length <= MAX_INLINE_VALUE_LENGTH;
   const valueElement = (
     <AppText variant="caption" numberOfLines={1}>
