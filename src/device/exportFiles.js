@@ -19,7 +19,8 @@ async function writeFile(fileName, text) {
   const directory = getExportDirectory();
   directory.create();
   const file = new File(directory, fileName);
-  await file.write(text);
+  // Written as bytes, so that no native string conversion can drop the byte order mark.
+  await file.write(new TextEncoder().encode(text));
   return file.uri;
 }
 

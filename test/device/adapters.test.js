@@ -61,10 +61,10 @@ test.each([
 });
 
 describe('exportFiles', () => {
-  test('writes the text to a file in the cache', async () => {
-    const uri = await exportFiles.writeFile('claims.csv', 'Peña');
+  test('writes the text as UTF-8, byte order mark included, to a file in the cache', async () => {
+    const uri = await exportFiles.writeFile('claims.csv', '\ufeffñ');
     expect(uri).toBe(new File(Paths.cache, 'exports', 'claims.csv').uri);
-    expect(await new File(uri).text()).toBe('Peña');
+    expect([...(await new File(uri).bytes())]).toEqual([0xef, 0xbb, 0xbf, 0xc3, 0xb1]);
   });
 
   test('removes the previous export at the next one', async () => {
