@@ -81,3 +81,11 @@ test.each([
   ].map(buildTestClaim);
   expect(listCarriers(sortClaims(claims, sortKey))).toEqual(expected);
 });
+
+test('claims without a running deadline sort by latest due date', () => {
+  const claims = [
+    { carrier: 'Old', status: 'paid', dueDate: '2025-01-01' },
+    { carrier: 'Recent', archived: true, dueDate: '2026-01-01' },
+  ].map(buildTestClaim);
+  expect(listCarriers(sortClaims(claims, 'dueDate'))).toEqual(['Recent', 'Old']);
+});

@@ -53,6 +53,10 @@ describe('the complementary line', () => {
     });
   });
 
+  test('of a resolved line is unresolved', () => {
+    expect(buildComplementaryLine({ ...MIXED_LINE, resolved: true }, []).resolved).toBe(false);
+  });
+
   test('is null once the product has a line with the other condition', () => {
     expect(
       buildComplementaryLine(MIXED_LINE, [{ ...SHORT_LINE, description: 'CARTON' }]),

@@ -56,3 +56,8 @@ describe('findClaimWithSamePro', () => {
     expect(findClaimWithSamePro([claim], claim)).toBeUndefined();
   });
 });
+
+test('at most five values are suggested', () => {
+  const manyClaims = [...'ABCDEFG'].map((carrier) => buildTestClaim({ carrier }));
+  expect(selectSuggestions(collectEarlierValues(manyClaims, 'carrier'), '')).toHaveLength(5);
+});

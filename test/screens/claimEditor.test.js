@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { getRelativeDate, TODAY } from '../support/builders.js';
 import { launchApp, launchClaimDetail } from '../support/launchApp.js';
@@ -77,6 +77,20 @@ describe('saving', () => {
     const app = await launchNewClaim();
     await fillFields(REQUIRED_TEXT);
     await user.doubleTapControl('Save Claim');
+    expect(await app.readClaims()).toHaveLength(1);
+  });
+
+  test('a tap on Save between the write and the next render creates no second claim', async () => {
+    const app = await launchNewClaim();
+    await fillFields(REQUIRED_TEXT);
+    const saveButton = user.getControl('Save Claim');
+    await act(async () => {
+      for (let tapCount = 0; tapCount < 2; tapCount += 1) {
+        fireEvent.press(saveButton);
+        await jest.advanceTimersByTimeAsync(10);
+      }
+    });
+    await user.advanceTime();
     expect(await app.readClaims()).toHaveLength(1);
   });
 

@@ -1,3 +1,4 @@
+import { fireEvent } from '@testing-library/react-native';
 import { listCarriers } from '../support/builders.js';
 import { launchApp } from '../support/launchApp.js';
 import { parseExport } from '../support/parseExport.js';
@@ -77,4 +78,11 @@ test.each([
   await tapControls('Export CSV');
   expectText(message);
   expect(await app.readEveryActivity()).toEqual([[], []]);
+});
+
+test('leaving while the file is being built cancels the export', async () => {
+  const app = await launchExport();
+  fireEvent.press(getControl('Export CSV'));
+  await tapControls('Back');
+  expect(app.exportFiles.writeFile).not.toHaveBeenCalled();
 });

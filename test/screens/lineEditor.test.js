@@ -45,6 +45,13 @@ describe('Received', () => {
     expect(getFieldText('Received')).toBe('38');
   });
 
+  test('does not follow on a saved line where it differs', async () => {
+    await launchClaimDetail({ lines: [{ qtyShipped: 10, qtyReceived: 8 }] });
+    await tapControls('Carton');
+    await fillFields({ Shipped: '12' });
+    expect(getFieldText('Received')).toBe('8');
+  });
+
   test('is cleared when the line becomes short', async () => {
     await launchNewLine();
     await fillFields({ Shipped: '40' });
