@@ -17,7 +17,7 @@ const PRODUCTS = ['Porcelain tile, 24 × 24', 'Copy paper, case', 'Pedestal sink
 const CONDITIONS = ['damaged', 'short', 'rejected'];
 
 /** Returns seeded helpers on the Park-Miller generator, so that a seed reproduces its data. */
-export function createRandom(seed) {
+function createRandom(seed) {
   let state = (Math.abs(seed) % 2_147_483_646) + 1;
 
   function pickInteger(limit) {

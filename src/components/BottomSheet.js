@@ -1,8 +1,9 @@
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, contentColumn, radii, spacing } from '../theme/index.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
+import OverlayModal from './OverlayModal.js';
 import ScrollBody from './ScrollBody.js';
 import useKeyboardVisibility from './useKeyboardVisibility.js';
 
@@ -12,14 +13,7 @@ export default function BottomSheet({ title, footer, isFlush = false, onClose, c
   const paddingBottom = useKeyboardVisibility() ? 0 : insets.bottom;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <OverlayModal label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <Pressable
           accessible={false}
@@ -43,7 +37,7 @@ export default function BottomSheet({ title, footer, isFlush = false, onClose, c
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </OverlayModal>
   );
 }
 

@@ -1,9 +1,10 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, spacing } from '../theme/index.js';
 import ActionButton from './ActionButton.js';
 import AppText from './AppText.js';
 import ButtonRow from './ButtonRow.js';
 import IconTile from './IconTile.js';
+import OverlayModal from './OverlayModal.js';
 
 /** Visible while mounted. Android's Back button answers false. */
 export default function ConfirmationDialog({
@@ -16,14 +17,7 @@ export default function ConfirmationDialog({
   onAnswer,
 }) {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => onAnswer(false)}
-    >
+    <OverlayModal label={title} onClose={() => onAnswer(false)}>
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.container}>
         <View style={styles.dialog}>
           <IconTile name={icon} tone={isDestructive ? 'danger' : 'info'} size={56} isRound />
@@ -43,7 +37,7 @@ export default function ConfirmationDialog({
           </ButtonRow>
         </View>
       </ScrollView>
-    </Modal>
+    </OverlayModal>
   );
 }
 
