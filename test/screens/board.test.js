@@ -51,7 +51,7 @@ test('a late next action is marked', async () => {
 test('a filed claim shows its value, age and next action', async () => {
   await launchApp({ claims: [FILED_CLAIM] });
   expect(screen.getByRole('button', { name: /Filed 34 days ago/ })).toHaveTextContent(
-    /Jan 14: Call.*\$10\.00/,
+    /\$10\.00.*Jan 14: Call/,
   );
 });
 

@@ -1,34 +1,28 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import CardList from '../../components/CardList.js';
 import RowDivider from '../../components/RowDivider.js';
-import { colors, contentColumn } from '../../theme/index.js';
 import StackScreenFrame from '../shared/StackScreenFrame.js';
 import ActivityRow from './ActivityRow.js';
 import ActivityStatusRow from './ActivityStatusRow.js';
 import useActivity from './useActivity.js';
 
-function renderEntry({ item }) {
-  return <ActivityRow kind={item.kind} detail={item.detail} at={item.at} />;
+function renderEntry({ kind, detail, at }, index) {
+  return (
+    <>
+      {index > 0 && <RowDivider />}
+      <ActivityRow kind={kind} detail={detail} at={at} />
+    </>
+  );
 }
 
 export default function ActivityScreen({ route }) {
   const { entries, status, retryRead } = useActivity(route.params.claimId);
   return (
     <StackScreenFrame title="Activity">
-      <View style={styles.page}>
-        <FlatList
-          tabIndex={0}
-          data={entries}
-          renderItem={renderEntry}
-          initialNumToRender={14}
-          ItemSeparatorComponent={RowDivider}
-          ListHeaderComponent={<ActivityStatusRow status={status} onRetry={retryRead} />}
-          contentContainerStyle={contentColumn}
-        />
-      </View>
+      <CardList
+        items={entries}
+        renderRow={renderEntry}
+        header={<ActivityStatusRow status={status} onRetry={retryRead} />}
+      />
     </StackScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: colors.surface },
-});

@@ -4,16 +4,14 @@ import AppText from '../../components/AppText.js';
 import ListRow from '../../components/ListRow.js';
 import ToneChip from '../../components/ToneChip.js';
 import WrapRow from '../../components/WrapRow.js';
-import { useSettings } from '../../context/StoreContext.js';
 import { useToday } from '../../context/TodayContext.js';
 import { formatReference, getNextActionText, hasNextAction } from '../../domain/claim.js';
 import { describeActionDate, describeFilingAge } from '../../domain/deadline.js';
 import { listMissingProof } from '../../domain/readiness.js';
-import { calculateEstimatedValue } from '../../domain/value.js';
 import { colors, spacing } from '../../theme/index.js';
 import { formatShortDate } from '../../utils/calendarDate.js';
-import { formatMoney } from '../../utils/money.js';
 import { joinText } from '../../utils/text.js';
+import ClaimHeadline from '../shared/ClaimHeadline.js';
 import NextActionRow from '../shared/NextActionRow.js';
 import useOpenClaim from '../shared/useOpenClaim.js';
 
@@ -63,19 +61,12 @@ function describeFollowUp(claim, today) {
 
 export const FiledClaimRow = memo(function FiledClaimRow({ claim }) {
   const today = useToday();
-  const valueText = formatMoney(calculateEstimatedValue(claim), useSettings().currency);
-  const subtitle = joinText([describeFilingAge(claim.filedAt, today), formatReference(claim)]);
   const followUp = hasNextAction(claim) ? describeFollowUp(claim, today) : null;
 
   return (
-    <ListRow
-      title={claim.carrier}
-      titleLineCount={2}
-      subtitle={subtitle}
-      value={<AppText variant="amount">{valueText}</AppText>}
-      hasChevron
-      onPress={useOpenClaim(claim.id)}
-    >
+    <ListRow hasChevron onPress={useOpenClaim(claim.id)}>
+      <ClaimHeadline claim={claim} />
+      <AppText variant="caption">{describeFilingAge(claim.filedAt, today)}</AppText>
       {followUp && (
         <AppText variant="captionStrong" color={followUp.isLate && colors.danger} numberOfLines={2}>
           {followUp.text}

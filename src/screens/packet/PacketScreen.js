@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import ActionButton from '../../components/ActionButton.js';
+import AppText from '../../components/AppText.js';
+import CardList from '../../components/CardList.js';
 import ColumnRow from '../../components/ColumnRow.js';
 import NoticeBanner from '../../components/NoticeBanner.js';
 import { useClaim, useSettings } from '../../context/StoreContext.js';
@@ -9,8 +11,15 @@ import { buildPacketText } from '../../domain/packet.js';
 import { listBlockers } from '../../domain/readiness.js';
 import { spacing } from '../../theme/index.js';
 import StackScreenFrame from '../shared/StackScreenFrame.js';
-import PacketPreview from './PacketPreview.js';
 import usePacketDelivery from './usePacketDelivery.js';
+
+function renderParagraph(paragraph, index) {
+  return (
+    <AppText variant="detail" selectable style={[styles.paragraph, index > 0 && styles.following]}>
+      {paragraph}
+    </AppText>
+  );
+}
 
 export default function PacketScreen({ navigation, route }) {
   const claim = useClaim(route.params.claimId);
@@ -60,11 +69,14 @@ export default function PacketScreen({ navigation, route }) {
         </ColumnRow>
       }
     >
-      <PacketPreview text={packetText} header={notices} />
+      {/* By paragraph: a 200-line packet is slow to lay out, and too tall for one text view. */}
+      <CardList items={packetText.split(/\n{2,}/)} renderRow={renderParagraph} header={notices} />
     </StackScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  paragraph: { padding: spacing.lg },
+  following: { paddingTop: 0 },
   notice: { marginBottom: spacing.md },
 });
