@@ -12,13 +12,14 @@ export async function shareText({ text }) {
   return true;
 }
 
-const fileByUri = new Map();
+const chunksByUri = new Map();
 
 export const exportFiles = {
-  async writeFile(fileName, text) {
-    fileByUri.set(fileName, new File([text], fileName, { type: 'text/csv' }));
+  async createFile(fileName) {
+    chunksByUri.set(fileName, []);
     return fileName;
   },
-  shareFile: async (uri) => downloadFile(fileByUri.get(uri)),
-  removeFiles: async () => fileByUri.clear(),
+  appendText: async (uri, text) => chunksByUri.get(uri).push(text),
+  shareFile: async (uri) => downloadFile(new File(chunksByUri.get(uri), uri, { type: 'text/csv' })),
+  removeFiles: async () => chunksByUri.clear(),
 };

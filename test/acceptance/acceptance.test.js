@@ -113,9 +113,11 @@ test('9. Copy puts the packet on the clipboard and logs it', async () => {
 });
 
 test('10. the claims CSV has a header, 3 rows and a quoted vendor', async () => {
-  const { exportFiles } = await launchApp({ claims: [{ vendor: 'Moss Paper, Inc.' }, {}, {}] });
+  const { exportFiles, getExportedText } = await launchApp({
+    claims: [{ vendor: 'Moss Paper, Inc.' }, {}, {}],
+  });
   await tapControls('Claims', 'Export', 'Export CSV');
-  const [, csvText] = exportFiles.writeFile.mock.lastCall;
+  const csvText = getExportedText();
   expect(exportFiles.shareFile).toHaveBeenCalledWith(
     'file:///cache/dockslip-claims-2027-01-10.csv',
   );

@@ -61,20 +61,22 @@ test.each([
 });
 
 describe('exportFiles', () => {
-  test('writes the text as UTF-8, byte order mark included, to a file in the cache', async () => {
-    const uri = await exportFiles.writeFile('claims.csv', '\ufeffñ');
+  test('appends text as UTF-8, byte order mark included, to a file in the cache', async () => {
+    const uri = await exportFiles.createFile('claims.csv');
+    await exportFiles.appendText(uri, '\ufeff');
+    await exportFiles.appendText(uri, 'ñ');
     expect(uri).toBe(new File(Paths.cache, 'exports', 'claims.csv').uri);
     expect([...(await new File(uri).bytes())]).toEqual([0xef, 0xbb, 0xbf, 0xc3, 0xb1]);
   });
 
   test('removes the previous export at the next one', async () => {
-    const firstUri = await exportFiles.writeFile('first.csv', 'a');
-    await exportFiles.writeFile('second.csv', 'b');
+    const firstUri = await exportFiles.createFile('first.csv');
+    await exportFiles.createFile('second.csv');
     expect(new File(firstUri).exists).toBe(false);
   });
 
   test('shares as CSV and keeps the file for the recipient', async () => {
-    const uri = await exportFiles.writeFile('claims.csv', 'a');
+    const uri = await exportFiles.createFile('claims.csv');
     await exportFiles.shareFile(uri);
     expect(shareAsync).toHaveBeenCalledWith(uri, {
       mimeType: 'text/csv',
@@ -84,7 +86,7 @@ describe('exportFiles', () => {
   });
 
   test('removeFiles leaves nothing in the cache', async () => {
-    await exportFiles.writeFile('claims.csv', 'a');
+    await exportFiles.createFile('claims.csv');
     await exportFiles.removeFiles();
     expect(new Directory(Paths.cache, 'exports').exists).toBe(false);
   });

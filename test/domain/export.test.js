@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 import { buildClaimsCsv, buildLineItemsCsv, CSV_FORMATS } from '../../src/domain/export.js';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings.js';
-import { buildExportText } from '../../src/store/buildExportText.js';
+import { writeCsvInChunks } from '../../src/store/writeCsvInChunks.js';
 import { buildTestClaim, NOW, TODAY } from '../support/builders.js';
 import { parseExport, restoreText } from '../support/parseExport.js';
 
@@ -100,9 +100,15 @@ describe.each([
 
   test('is the same when built in chunks', async () => {
     const claims = Array.from({ length: 250 }, () => buildTestClaim());
-    expect(await buildExportText(CSV_FORMATS[formatKey], claims, DEFAULT_SETTINGS, TODAY)).toBe(
-      buildCsv(claims),
-    );
+    const chunks = [];
+    const job = {
+      format: CSV_FORMATS[formatKey],
+      claims,
+      settings: DEFAULT_SETTINGS,
+      today: TODAY,
+    };
+    await writeCsvInChunks((text) => chunks.push(text), job);
+    expect(chunks.join('')).toBe(buildCsv(claims));
   });
 
   test('has each of its columns in docs/csv.md', () => {

@@ -166,7 +166,7 @@ test('a claim at every limit opens, edits, previews and exports', async () => {
   expect(app.copyText.mock.lastCall[0]).toContain('200. Line 200 ');
 
   await tapControls('Back', 'Back', 'Claims', 'Export', 'Line items', 'Export CSV');
-  const rows = parseExport(app.exportFiles.writeFile.mock.lastCall[1]);
+  const rows = parseExport(app.getExportedText());
   expect(rows).toHaveLength(200);
   expect(rows[0]).toMatchObject({ vendor: 'v'.repeat(200), description: 'd'.repeat(200) });
 });

@@ -17,8 +17,7 @@ async function launchExport({ claims = CLAIMS, query } = {}) {
   await tapControls('Export');
   return {
     ...app,
-    listExportedCarriers: () =>
-      listCarriers(parseExport(app.exportFiles.writeFile.mock.lastCall[1])),
+    listExportedCarriers: () => listCarriers(parseExport(app.getExportedText())),
     readEveryActivity: async () =>
       Promise.all(
         (await app.readClaims()).map(({ id }) => readActivityDetails(app.repository, id)),
@@ -70,7 +69,8 @@ test.each([
 });
 
 test.each([
-  ['writeFile', /Couldn’t write the file/],
+  ['createFile', /Couldn’t write the file/],
+  ['appendText', /Couldn’t write the file/],
   ['shareFile', /Couldn’t open the share sheet/],
 ])('a failed %s is reported and logs nothing', async (functionName, message) => {
   const app = await launchExport();
@@ -80,9 +80,9 @@ test.each([
   expect(await app.readEveryActivity()).toEqual([[], []]);
 });
 
-test('leaving while the file is being built cancels the export', async () => {
+test('leaving while the file is being written cancels the export', async () => {
   const app = await launchExport();
   fireEvent.press(getControl('Export CSV'));
   await tapControls('Back');
-  expect(app.exportFiles.writeFile).not.toHaveBeenCalled();
+  expect(app.exportFiles.shareFile).not.toHaveBeenCalled();
 });

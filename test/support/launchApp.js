@@ -31,7 +31,8 @@ export async function launchApp({ claims = [], settings, isOnboarded = true, ...
     copyText: jest.fn(async () => {}),
     shareText: jest.fn(async () => true),
     exportFiles: {
-      writeFile: jest.fn(async (fileName) => `file:///cache/${fileName}`),
+      appendText: jest.fn(async () => {}),
+      createFile: jest.fn(async (fileName) => `file:///cache/${fileName}`),
       shareFile: jest.fn(async () => {}),
       removeFiles: jest.fn(async () => {}),
     },
@@ -56,6 +57,8 @@ export async function launchApp({ claims = [], settings, isOnboarded = true, ...
     /** The most recently created claim. */
     readClaim,
     readActivity: async () => readActivityDetails(repository, (await readClaim()).id),
+    getExportedText: () =>
+      dependencies.exportFiles.appendText.mock.calls.map(([, text]) => text).join(''),
     async restartApp() {
       screen.unmount();
       await renderApp();

@@ -4,7 +4,7 @@ import { useActions, useSettings } from '../../context/StoreContext.js';
 import { useToast } from '../../context/ToastContext.js';
 import { useToday } from '../../context/TodayContext.js';
 import { getExportFileName } from '../../domain/export.js';
-import { buildExportText } from '../../store/buildExportText.js';
+import { writeCsvInChunks } from '../../store/writeCsvInChunks.js';
 import useGuardedAction from '../shared/useGuardedAction.js';
 
 // The share sheet does not report a cancellation, so the entry says "exported" and never "sent".
@@ -22,10 +22,11 @@ export default function useCsvExport() {
   async function writeAndShare(format, claims) {
     let failureMessage = 'Couldn’t write the file. Nothing was exported.';
     try {
-      const text = await buildExportText(format, claims, settings, today);
-      // Leaving the screen while the text is being built cancels the export.
+      const uri = await exportFiles.createFile(getExportFileName(format, today));
+      const appendText = (text) => exportFiles.appendText(uri, text);
+      await writeCsvInChunks(appendText, { format, claims, settings, today });
+      // Leaving the screen while the file is being written cancels the export.
       if (!navigation.isFocused()) return;
-      const uri = await exportFiles.writeFile(getExportFileName(format, today), text);
 
       failureMessage = 'Couldn’t open the share sheet. Nothing was exported.';
       await exportFiles.shareFile(uri);

@@ -1,0 +1,17 @@
+import { encodeCsvBody } from '../domain/export.js';
+import { yieldToEventLoop } from '../utils/async.js';
+import { splitIntoChunks } from '../utils/records.js';
+
+const CLAIMS_PER_TASK = 100;
+
+/**
+ * Passes a CSV file's text to `appendText` over many short tasks, so that the app stays responsive
+ * and never holds the whole file in memory.
+ */
+export async function writeCsvInChunks(appendText, { format, claims, settings, today }) {
+  await appendText(format.header);
+  for (const chunk of splitIntoChunks(claims, CLAIMS_PER_TASK)) {
+    await yieldToEventLoop();
+    await appendText(encodeCsvBody(format, chunk, settings, today));
+  }
+}
