@@ -6,12 +6,14 @@ const CLAIMS_PER_TASK = 100;
 
 /**
  * Passes a CSV file's text to `appendText` over many short tasks, so that the app stays responsive
- * and never holds the whole file in memory.
+ * and never holds the whole file in memory. It stops as soon as `isCancelled()` is true.
  */
-export async function writeCsvInChunks(appendText, { format, claims, settings, today }) {
+export async function writeCsvInChunks(appendText, job) {
+  const { format, claims, settings, today, isCancelled = () => false } = job;
   await appendText(format.header);
   for (const chunk of splitIntoChunks(claims, CLAIMS_PER_TASK)) {
     await yieldToEventLoop();
+    if (isCancelled()) return;
     await appendText(encodeCsvBody(format, chunk, settings, today));
   }
 }

@@ -86,3 +86,10 @@ test('leaving while the file is being written cancels the export', async () => {
   await tapControls('Back');
   expect(app.exportFiles.shareFile).not.toHaveBeenCalled();
 });
+
+test('a cancelled export appends no more rows, which could land in the next export', async () => {
+  const app = await launchExport();
+  fireEvent.press(getControl('Export CSV'));
+  await tapControls('Back');
+  expect(app.listExportedCarriers()).toEqual([]);
+});

@@ -19,14 +19,16 @@ export default function useCsvExport() {
   const today = useToday();
   const { runAction, isBusy } = useGuardedAction();
 
+  // Leaving the screen cancels the export. It must stop writing: the next export reuses its URI.
+  const isCancelled = () => !navigation.isFocused();
+
   async function writeAndShare(format, claims) {
     let failureMessage = 'Couldn’t write the file. Nothing was exported.';
     try {
       const uri = await exportFiles.createFile(getExportFileName(format, today));
       const appendText = (text) => exportFiles.appendText(uri, text);
-      await writeCsvInChunks(appendText, { format, claims, settings, today });
-      // Leaving the screen while the file is being written cancels the export.
-      if (!navigation.isFocused()) return;
+      await writeCsvInChunks(appendText, { format, claims, settings, today, isCancelled });
+      if (isCancelled()) return;
 
       failureMessage = 'Couldn’t open the share sheet. Nothing was exported.';
       await exportFiles.shareFile(uri);
