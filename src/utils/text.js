@@ -22,8 +22,8 @@ export function cleanNumericText(text) {
     .trim();
 }
 
-function removeAccents(text) {
-  return text
+function simplifyUnicode(text) {
+  return removeInvisibleCharacters(text)
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[ßæœøđłı]/g, (letter) => LETTER_REPLACEMENTS[letter])
@@ -31,10 +31,10 @@ function removeAccents(text) {
     .replace(/[‐-―−]/g, '-');
 }
 
-/** Returns the comparison key of a name: case, accents and repeated spaces are ignored. */
+/** Returns a name's comparison key, without case, accents, invisible characters or extra spaces. */
 export function normalizeText(text) {
   const lowerCaseText = text.toLowerCase();
-  const plainText = NON_ASCII_PATTERN.test(text) ? removeAccents(lowerCaseText) : lowerCaseText;
+  const plainText = NON_ASCII_PATTERN.test(text) ? simplifyUnicode(lowerCaseText) : lowerCaseText;
   return plainText.replace(/\s+/g, ' ').trim();
 }
 

@@ -23,6 +23,8 @@ describe('searchClaims', () => {
     ['0482 771', 'Northline'],
     ['0482–771936', 'Northline'],
     ['PRO# 0482-771936', 'Northline'],
+    ['\u202a0482-771936\u202c', 'Northline'],
+    ['north\u200bline', 'Northline'],
     ['pena', 'Northline'],
     ['PEÑA', 'Northline'],
     ['pen\u0303a', 'Northline'],

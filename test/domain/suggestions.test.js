@@ -37,6 +37,11 @@ test('an empty value is never suggested', () => {
 describe('findClaimWithSamePro', () => {
   const ridgewayClaim = claims[3];
 
+  test('ignores the invisible characters of a paste', () => {
+    const fields = { carrier: 'Ridgeway', proNumber: '\u200e0482-771936' };
+    expect(findClaimWithSamePro(claims, fields)).toBe(ridgewayClaim);
+  });
+
   test('ignores case and punctuation', () => {
     expect(findClaimWithSamePro(claims, { carrier: 'ridgeway ', proNumber: '0482 771936' })).toBe(
       ridgewayClaim,
