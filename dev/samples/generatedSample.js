@@ -1,4 +1,4 @@
-import { ACTIVE_STATUSES } from '../../src/domain/status.js';
+import { ACTIVE_STATUSES, isPreparing } from '../../src/domain/status.js';
 import { addCalendarDays, convertToLocalNoon } from '../../src/utils/calendarDate.js';
 import { buildClaim } from './buildClaim.js';
 import { SAMPLE_SETTINGS } from './typicalSample.js';
@@ -36,7 +36,7 @@ function createRandom(seed) {
 function generateClaim(isActive, today, { pickInteger, pickItem, generateId }) {
   const status = pickItem(isActive ? ACTIVE_STATUSES : ['paid', 'denied', 'withdrawn']);
   const deliveryDate = addCalendarDays(today, -pickInteger(isActive ? 280 : 3650));
-  const isUnfiled = status === 'draft' || status === 'gathering' || status === 'ready';
+  const isUnfiled = isPreparing({ status });
   const fields = {
     status,
     type: pickItem(CONDITIONS),

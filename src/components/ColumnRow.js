@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import WrapRow from './WrapRow.js';
 
 /** Equal columns that stack below `minColumnWidth`, which grows with the system font scale. */
-export default function ColumnRow({ minColumnWidth = 140, children, ...props }) {
+export default function ColumnRow({ minColumnWidth, children, ...props }) {
   const { fontScale } = useWindowDimensions();
   return (
     <WrapRow {...props}>

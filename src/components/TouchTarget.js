@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { sizes } from '../theme/index.js';
 
-/** The base of every control: a role, a label or readable text, a pressed state and a glove-sized hit area. */
+/** The base of every control: a role, a label, a pressed state and a 48-point hit area. */
 export default function TouchTarget({ label, role = 'button', style, ...props }) {
   return (
     <Pressable

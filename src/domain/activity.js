@@ -26,9 +26,8 @@ function describeOverride(claim) {
 
 function describeFieldEdits(previousClaim, claim) {
   const hasChanged = (...names) => findChangedFields(previousClaim, claim, names).length > 0;
-  const editedLabels = Object.keys(EDITED_FIELD_LABELS)
-    .filter((name) => hasChanged(name))
-    .map((name) => EDITED_FIELD_LABELS[name]);
+  const editedNames = findChangedFields(previousClaim, claim, Object.keys(EDITED_FIELD_LABELS));
+  const editedLabels = editedNames.map((name) => EDITED_FIELD_LABELS[name]);
   return [
     editedLabels.length > 0 && `Edited ${editedLabels.join(', ')}`,
     hasChanged('nextAction', 'nextActionDate') && describeNextAction(claim),

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useToast } from '../../context/ToastContext.js';
 
 /**
@@ -10,23 +10,20 @@ export default function useGuardedAction(onError) {
   const [isBusy, setIsBusy] = useState(false);
   const isPendingRef = useRef(false);
 
-  const runAction = useCallback(
-    async (action) => {
-      if (isPendingRef.current) return;
-      isPendingRef.current = true;
-      setIsBusy(true);
-      clearFailure();
-      try {
-        await action();
-      } catch (error) {
-        (onError ?? reportWriteError)(error);
-      } finally {
-        isPendingRef.current = false;
-        setIsBusy(false);
-      }
-    },
-    [onError, reportWriteError, clearFailure],
-  );
+  async function runAction(action) {
+    if (isPendingRef.current) return;
+    isPendingRef.current = true;
+    setIsBusy(true);
+    clearFailure();
+    try {
+      await action();
+    } catch (error) {
+      (onError ?? reportWriteError)(error);
+    } finally {
+      isPendingRef.current = false;
+      setIsBusy(false);
+    }
+  }
 
   return { runAction, isBusy };
 }
