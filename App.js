@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import ErrorBoundary from './src/components/ErrorBoundary.js';
+import ErrorBoundary from './src/components/feedback/ErrorBoundary.js';
 import { ConfirmationProvider } from './src/context/ConfirmationContext.js';
 import { DependenciesProvider } from './src/context/DependenciesContext.js';
 import { StoreProvider } from './src/context/StoreContext.js';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import ChoiceSheet from '../src/components/ChoiceSheet.js';
+import ChoiceSheet from '../src/components/overlays/ChoiceSheet.js';
 import { colors, radii, spacing } from '../src/theme/index.js';
 
 const INPUT_STYLE = {

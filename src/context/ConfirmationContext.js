@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
-import ConfirmationDialog from '../components/ConfirmationDialog.js';
+import ConfirmationDialog from '../components/overlays/ConfirmationDialog.js';
 import createRequiredContext from './createRequiredContext.js';
 
 const [ConfirmationContext, useConfirmation] = createRequiredContext('ConfirmationProvider');

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import ToastBanner from '../components/ToastBanner.js';
+import ToastBanner from '../components/feedback/ToastBanner.js';
 import createRequiredContext from './createRequiredContext.js';
 
 const SHORT_DURATION_MS = 2500;

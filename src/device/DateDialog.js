@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import ChoiceSheet from '../components/ChoiceSheet.js';
+import ChoiceSheet from '../components/overlays/ChoiceSheet.js';
 import { colors } from '../theme/index.js';
 import { convertToCalendarDate, convertToLocalNoon } from '../utils/calendarDate.js';
 

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Icon from '../components/Icon.js';
+import Icon from '../components/display/Icon.js';
 import BoardScreen from '../screens/board/BoardScreen.js';
 import ClaimsScreen from '../screens/claims/ClaimsScreen.js';
 import SettingsScreen from '../screens/settings/SettingsScreen.js';

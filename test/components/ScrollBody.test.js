@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 import FormTextField from '../../src/components/fields/FormTextField.js';
 import useValidatedForm from '../../src/components/fields/useValidatedForm.js';
-import ScrollBody, { calculateRevealOffset } from '../../src/components/ScrollBody.js';
+import ScrollBody, { calculateRevealOffset } from '../../src/components/layout/ScrollBody.js';
 
 test.each([
   ['a visible block stays', { top: 300, height: 80 }, 200],

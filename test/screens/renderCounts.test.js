@@ -3,7 +3,7 @@ import { fillFields, tapControls } from '../support/user.js';
 
 // Every row and section renders text, so the rendered texts identify what has rendered again.
 const mockRenderedTexts = [];
-jest.mock('../../src/components/AppText.js', () => {
+jest.mock('../../src/components/display/AppText.js', () => {
   const AppText = jest.requireActual('../../src/components/AppText.js').default;
   return function RecordingText(props) {
     const parts = [props.children].flat().filter((child) => child && typeof child !== 'object');

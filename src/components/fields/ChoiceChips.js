@@ -1,9 +1,9 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme/index.js';
-import AppText from '../AppText.js';
-import Icon from '../Icon.js';
-import TouchTarget from '../TouchTarget.js';
-import WrapRow from '../WrapRow.js';
+import TouchTarget from '../buttons/TouchTarget.js';
+import AppText from '../display/AppText.js';
+import Icon from '../display/Icon.js';
+import WrapRow from '../layout/WrapRow.js';
 
 /**
  * One-tap values below a field. Each of `choices` has a `text` and is passed to `onChoose`. With

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/index.js';
-import AppText from '../AppText.js';
+import AppText from '../display/AppText.js';
 import FieldMessage from './FieldMessage.js';
 
 /** The label above a control, and its error or hint below. The control has its own aria-label. */

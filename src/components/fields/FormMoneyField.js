@@ -1,6 +1,6 @@
 import { colors } from '../../theme/index.js';
 import { formatAmount, getCurrencyPrefix, parseMoney } from '../../utils/money.js';
-import AppText from '../AppText.js';
+import AppText from '../display/AppText.js';
 import FormTextField from './FormTextField.js';
 
 /** Shows the parsed amount on blur; text that does not parse stays as typed. */

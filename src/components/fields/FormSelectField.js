@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
-import AppText from '../AppText.js';
-import Icon from '../Icon.js';
+import AppText from '../display/AppText.js';
+import Icon from '../display/Icon.js';
 import FieldBox from './FieldBox.js';
 import FieldFrame from './FieldFrame.js';
 import OptionPicker from './OptionPicker.js';

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { colors, sizes, spacing } from '../../theme/index.js';
-import AppText from '../AppText.js';
+import AppText from '../display/AppText.js';
 
 /** The whole row toggles; screen readers get the switch alone. */
 export default function FormSwitchRow({ form, name, label, hint }) {

@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
-import { useRevealView } from '../ScrollBody.js';
+import { useRevealView } from '../layout/ScrollBody.js';
 import BoxedInput from './BoxedInput.js';
 import FieldFrame from './FieldFrame.js';
 

@@ -2,8 +2,8 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { colors, sizes } from '../../theme/index.js';
-import ChoiceSheet from '../ChoiceSheet.js';
-import TouchTarget from '../TouchTarget.js';
+import TouchTarget from '../buttons/TouchTarget.js';
+import ChoiceSheet from '../overlays/ChoiceSheet.js';
 
 function renderItems(labelByValue) {
   return Object.entries(labelByValue).map(([value, label]) => (

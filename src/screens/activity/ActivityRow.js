@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import Icon from '../../components/Icon.js';
-import ListRow from '../../components/ListRow.js';
+import Icon from '../../components/display/Icon.js';
+import ListRow from '../../components/lists/ListRow.js';
 import { useToday } from '../../context/TodayContext.js';
 import { formatDateTime } from '../../utils/calendarDate.js';
 

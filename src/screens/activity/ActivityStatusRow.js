@@ -1,5 +1,5 @@
-import ListRow from '../../components/ListRow.js';
-import TextButton from '../../components/TextButton.js';
+import TextButton from '../../components/buttons/TextButton.js';
+import ListRow from '../../components/lists/ListRow.js';
 import { colors } from '../../theme/index.js';
 
 export default function ActivityStatusRow({ status, onRetry }) {

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import AppText from '../../components/AppText.js';
-import ListRow from '../../components/ListRow.js';
-import ToneChip from '../../components/ToneChip.js';
-import WrapRow from '../../components/WrapRow.js';
+import AppText from '../../components/display/AppText.js';
+import ToneChip from '../../components/display/ToneChip.js';
+import WrapRow from '../../components/layout/WrapRow.js';
+import ListRow from '../../components/lists/ListRow.js';
 import { useToday } from '../../context/TodayContext.js';
 import { formatReference, getNextActionText, hasNextAction } from '../../domain/claim.js';
 import { describeActionDate, describeFilingAge } from '../../domain/deadline.js';
@@ -11,9 +11,9 @@ import { listMissingProof } from '../../domain/readiness.js';
 import { colors, spacing } from '../../theme/index.js';
 import { formatShortDate } from '../../utils/calendarDate.js';
 import { joinText } from '../../utils/text.js';
-import ClaimHeadline from '../shared/ClaimHeadline.js';
-import NextActionRow from '../shared/NextActionRow.js';
-import useOpenClaim from '../shared/useOpenClaim.js';
+import ClaimHeadline from '../shared/claims/ClaimHeadline.js';
+import NextActionRow from '../shared/claims/NextActionRow.js';
+import useOpenClaim from '../shared/claims/useOpenClaim.js';
 
 const MAX_CHIP_COUNT = 6;
 

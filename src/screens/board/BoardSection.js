@@ -1,7 +1,7 @@
-import ExpandableRows from '../../components/ExpandableRows.js';
-import ListRow from '../../components/ListRow.js';
+import TitledSection from '../../components/layout/TitledSection.js';
+import ExpandableRows from '../../components/lists/ExpandableRows.js';
+import ListRow from '../../components/lists/ListRow.js';
 import memoizeShallow from '../../components/memoizeShallow.js';
-import TitledSection from '../../components/TitledSection.js';
 
 /** With no claims it shows `emptyText`, or nothing if that is not given. */
 function BoardSection({ title, claims, Row, emptyText }) {

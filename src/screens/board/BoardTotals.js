@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import AppText from '../../components/AppText.js';
-import Metric from '../../components/Metric.js';
-import ProgressBar from '../../components/ProgressBar.js';
-import SectionCard from '../../components/SectionCard.js';
-import WrapRow from '../../components/WrapRow.js';
+import AppText from '../../components/display/AppText.js';
+import Metric from '../../components/display/Metric.js';
+import ProgressBar from '../../components/display/ProgressBar.js';
+import SectionCard from '../../components/layout/SectionCard.js';
+import WrapRow from '../../components/layout/WrapRow.js';
 import { useSettings } from '../../context/StoreContext.js';
 import { spacing } from '../../theme/index.js';
 import { formatMoney } from '../../utils/money.js';

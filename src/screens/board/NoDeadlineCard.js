@@ -1,6 +1,6 @@
-import IconTile from '../../components/IconTile.js';
-import ListRow from '../../components/ListRow.js';
-import SectionCard from '../../components/SectionCard.js';
+import IconTile from '../../components/display/IconTile.js';
+import SectionCard from '../../components/layout/SectionCard.js';
+import ListRow from '../../components/lists/ListRow.js';
 
 export default function NoDeadlineCard() {
   return (

@@ -1,21 +1,21 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText.js';
-import CardBand from '../../components/CardBand.js';
-import IconText from '../../components/IconText.js';
+import TouchTarget from '../../components/buttons/TouchTarget.js';
+import AppText from '../../components/display/AppText.js';
+import IconText from '../../components/display/IconText.js';
+import ToneChip from '../../components/display/ToneChip.js';
+import CardBand from '../../components/layout/CardBand.js';
+import SectionCard from '../../components/layout/SectionCard.js';
+import WrapRow from '../../components/layout/WrapRow.js';
 import memoizeShallow from '../../components/memoizeShallow.js';
-import SectionCard from '../../components/SectionCard.js';
-import ToneChip from '../../components/ToneChip.js';
-import TouchTarget from '../../components/TouchTarget.js';
-import WrapRow from '../../components/WrapRow.js';
 import { useToday } from '../../context/TodayContext.js';
 import { formatCountdown } from '../../domain/deadline.js';
 import { describePacketRisk, isReady } from '../../domain/readiness.js';
 import { colors, spacing, tones } from '../../theme/index.js';
 import { formatShortDate } from '../../utils/calendarDate.js';
 import { joinText } from '../../utils/text.js';
-import ClaimHeadline from '../shared/ClaimHeadline.js';
-import { TONE_BY_RISK } from '../shared/claimTones.js';
-import useOpenClaim from '../shared/useOpenClaim.js';
+import ClaimHeadline from '../shared/claims/ClaimHeadline.js';
+import { TONE_BY_RISK } from '../shared/claims/claimTones.js';
+import useOpenClaim from '../shared/claims/useOpenClaim.js';
 
 const RISK_LABELS = { overdue: 'Overdue', at_risk: 'At risk', ok: 'On track' };
 

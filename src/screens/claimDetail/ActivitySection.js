@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import RowGroup from '../../components/RowGroup.js';
-import TextButton from '../../components/TextButton.js';
-import TitledSection from '../../components/TitledSection.js';
+import TextButton from '../../components/buttons/TextButton.js';
+import TitledSection from '../../components/layout/TitledSection.js';
+import RowGroup from '../../components/lists/RowGroup.js';
 import ActivityRow from '../activity/ActivityRow.js';
 import ActivityStatusRow from '../activity/ActivityStatusRow.js';
 import useActivity from '../activity/useActivity.js';

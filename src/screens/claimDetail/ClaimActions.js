@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import ActionButton from '../../components/ActionButton.js';
-import ColumnRow from '../../components/ColumnRow.js';
+import ActionButton from '../../components/buttons/ActionButton.js';
+import ColumnRow from '../../components/layout/ColumnRow.js';
 import { useConfirmation } from '../../context/ConfirmationContext.js';
 import { useActions } from '../../context/StoreContext.js';
 import { useToast } from '../../context/ToastContext.js';
 import { spacing } from '../../theme/index.js';
-import useGuardedAction from '../shared/useGuardedAction.js';
+import useGuardedAction from '../shared/forms/useGuardedAction.js';
 
 const DELETE_DIALOG = {
   icon: 'trash-outline',

@@ -1,11 +1,11 @@
-import ActionButton from '../../components/ActionButton.js';
-import NoticeBanner from '../../components/NoticeBanner.js';
-import ScrollBody from '../../components/ScrollBody.js';
-import TopBarButton from '../../components/TopBarButton.js';
+import ActionButton from '../../components/buttons/ActionButton.js';
+import TopBarButton from '../../components/buttons/TopBarButton.js';
+import NoticeBanner from '../../components/feedback/NoticeBanner.js';
+import ScrollBody from '../../components/layout/ScrollBody.js';
 import { useClaim } from '../../context/StoreContext.js';
 import { canMarkReady } from '../../domain/readiness.js';
-import MarkReadyNotice from '../shared/MarkReadyNotice.js';
-import StackScreenFrame from '../shared/StackScreenFrame.js';
+import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
+import MarkReadyNotice from '../shared/notices/MarkReadyNotice.js';
 import ActivitySection from './ActivitySection.js';
 import ClaimActions from './ClaimActions.js';
 import EvidenceSection from './EvidenceSection.js';

@@ -1,4 +1,4 @@
-import TouchTarget from '../../components/TouchTarget.js';
+import TouchTarget from '../../components/buttons/TouchTarget.js';
 import { useDependencies } from '../../context/DependenciesContext.js';
 import { useToast } from '../../context/ToastContext.js';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ExpandableRows from '../../components/ExpandableRows.js';
-import ProgressBar from '../../components/ProgressBar.js';
-import TextButton from '../../components/TextButton.js';
-import TitledSection from '../../components/TitledSection.js';
+import TextButton from '../../components/buttons/TextButton.js';
+import ProgressBar from '../../components/display/ProgressBar.js';
+import TitledSection from '../../components/layout/TitledSection.js';
+import ExpandableRows from '../../components/lists/ExpandableRows.js';
 import { countRequiredEvidence } from '../../domain/readiness.js';
 import { spacing } from '../../theme/index.js';
 import EvidenceRow from '../evidence/EvidenceRow.js';

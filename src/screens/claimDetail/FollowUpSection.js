@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import AppText from '../../components/AppText.js';
-import ListRow from '../../components/ListRow.js';
-import RowGroup from '../../components/RowGroup.js';
-import TitledSection from '../../components/TitledSection.js';
+import AppText from '../../components/display/AppText.js';
+import TitledSection from '../../components/layout/TitledSection.js';
+import ListRow from '../../components/lists/ListRow.js';
+import RowGroup from '../../components/lists/RowGroup.js';
 import { hasNextAction } from '../../domain/claim.js';
 import { colors } from '../../theme/index.js';
 import { truncateText } from '../../utils/text.js';
-import NextActionRow from '../shared/NextActionRow.js';
+import NextActionRow from '../shared/claims/NextActionRow.js';
 
 const MAX_NOTES_PREVIEW_LENGTH = 600;
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import AppText from '../../components/AppText.js';
-import CardBand from '../../components/CardBand.js';
-import WrapRow from '../../components/WrapRow.js';
+import AppText from '../../components/display/AppText.js';
+import CardBand from '../../components/layout/CardBand.js';
+import WrapRow from '../../components/layout/WrapRow.js';
 import { spacing } from '../../theme/index.js';
 import { convertToCalendarDate, formatDate } from '../../utils/calendarDate.js';
 import CopyTarget from './CopyTarget.js';

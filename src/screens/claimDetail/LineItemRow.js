@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import AppText from '../../components/AppText.js';
-import ListRow from '../../components/ListRow.js';
-import SwipeToDeleteRow from '../../components/SwipeToDeleteRow.js';
+import AppText from '../../components/display/AppText.js';
+import ListRow from '../../components/lists/ListRow.js';
+import SwipeToDeleteRow from '../../components/lists/SwipeToDeleteRow.js';
 import { useSettings } from '../../context/StoreContext.js';
 import { useToast } from '../../context/ToastContext.js';
 import { CONDITION_LABELS, getLineName } from '../../domain/lineItems.js';
@@ -12,7 +12,7 @@ import { colors } from '../../theme/index.js';
 import { formatMoney } from '../../utils/money.js';
 import { formatInteger } from '../../utils/quantity.js';
 import { joinText } from '../../utils/text.js';
-import useDeleteLine from '../shared/useDeleteLine.js';
+import useDeleteLine from '../shared/claims/useDeleteLine.js';
 
 const DELETE_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 

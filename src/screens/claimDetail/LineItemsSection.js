@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import ExpandableRows from '../../components/ExpandableRows.js';
-import IconTile from '../../components/IconTile.js';
-import ListRow from '../../components/ListRow.js';
-import TextButton from '../../components/TextButton.js';
-import TitledSection from '../../components/TitledSection.js';
+import TextButton from '../../components/buttons/TextButton.js';
+import IconTile from '../../components/display/IconTile.js';
+import TitledSection from '../../components/layout/TitledSection.js';
+import ExpandableRows from '../../components/lists/ExpandableRows.js';
+import ListRow from '../../components/lists/ListRow.js';
 import { useToast } from '../../context/ToastContext.js';
 import { MAX_LINE_ITEM_COUNT } from '../../domain/limits.js';
 import { RULE_MESSAGES } from '../../domain/ruleError.js';

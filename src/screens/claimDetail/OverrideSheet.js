@@ -1,4 +1,4 @@
-import AppText from '../../components/AppText.js';
+import AppText from '../../components/display/AppText.js';
 import FormMoneyField from '../../components/fields/FormMoneyField.js';
 import useValidatedForm from '../../components/fields/useValidatedForm.js';
 import { useDependencies } from '../../context/DependenciesContext.js';
@@ -7,7 +7,7 @@ import { buildOverrideValues, validateOverrideForm } from '../../domain/forms/ov
 import { calculateSubtotal, hasOverride } from '../../domain/value.js';
 import { colors } from '../../theme/index.js';
 import { formatMoney } from '../../utils/money.js';
-import FormSheet from '../shared/FormSheet.js';
+import FormSheet from '../shared/forms/FormSheet.js';
 
 export default function OverrideSheet({ claim, onClose }) {
   const { decimalSeparator } = useDependencies();

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText.js';
-import BottomSheet from '../../components/BottomSheet.js';
+import AppText from '../../components/display/AppText.js';
 import FieldMessage from '../../components/fields/FieldMessage.js';
-import RadioRow from '../../components/RadioRow.js';
-import RowGroup from '../../components/RowGroup.js';
+import RadioRow from '../../components/lists/RadioRow.js';
+import RowGroup from '../../components/lists/RowGroup.js';
+import BottomSheet from '../../components/overlays/BottomSheet.js';
 import { useActions, useClaim } from '../../context/StoreContext.js';
 import { listBlockers } from '../../domain/readiness.js';
 import { PREPARING_STATUSES, STATUS_LABELS } from '../../domain/status.js';
 import { colors, spacing } from '../../theme/index.js';
-import useSheetAction from '../shared/useSheetAction.js';
+import useSheetAction from '../shared/forms/useSheetAction.js';
 
 const STATUSES_BY_GROUP = {
   Preparing: PREPARING_STATUSES,

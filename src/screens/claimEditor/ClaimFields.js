@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import FormSelectField from '../../components/fields/FormSelectField.js';
 import FormTextField from '../../components/fields/FormTextField.js';
-import TitledSection from '../../components/TitledSection.js';
+import TitledSection from '../../components/layout/TitledSection.js';
 import { CLAIM_TYPE_LABELS } from '../../domain/claim.js';
 import DateFields from './DateFields.js';
 import FollowUpFields from './FollowUpFields.js';

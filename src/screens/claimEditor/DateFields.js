@@ -1,14 +1,14 @@
 import { useWatch } from 'react-hook-form';
-import AppText from '../../components/AppText.js';
-import ColumnRow from '../../components/ColumnRow.js';
+import AppText from '../../components/display/AppText.js';
 import ChoiceChips from '../../components/fields/ChoiceChips.js';
 import FieldMessage from '../../components/fields/FieldMessage.js';
+import ColumnRow from '../../components/layout/ColumnRow.js';
 import { useSettings } from '../../context/StoreContext.js';
 import { useToday } from '../../context/TodayContext.js';
 import { calculateDueDate } from '../../domain/deadline.js';
 import { countCalendarDays } from '../../utils/calendarDate.js';
 import { formatCount } from '../../utils/quantity.js';
-import FormDateField from './FormDateField.js';
+import FormDateField from '../shared/forms/FormDateField.js';
 
 export default function DateFields({ form }) {
   const { defaultWindowDays } = useSettings();

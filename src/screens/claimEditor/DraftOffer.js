@@ -1,12 +1,12 @@
-import ActionButton from '../../components/ActionButton.js';
-import MessagePanel from '../../components/MessagePanel.js';
-import ScrollBody from '../../components/ScrollBody.js';
+import ActionButton from '../../components/buttons/ActionButton.js';
+import MessagePanel from '../../components/feedback/MessagePanel.js';
+import ScrollBody from '../../components/layout/ScrollBody.js';
 import { useActions } from '../../context/StoreContext.js';
 import { formatReference } from '../../domain/claim.js';
 import { formatDate } from '../../utils/calendarDate.js';
 import { joinText, truncateText } from '../../utils/text.js';
-import StackScreenFrame from '../shared/StackScreenFrame.js';
-import useGuardedAction from '../shared/useGuardedAction.js';
+import useGuardedAction from '../shared/forms/useGuardedAction.js';
+import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
 
 const MAX_PREVIEW_LENGTH = 60;
 

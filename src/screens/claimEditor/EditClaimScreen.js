@@ -1,11 +1,11 @@
-import ActionButton from '../../components/ActionButton.js';
-import ScrollBody from '../../components/ScrollBody.js';
-import SectionCard from '../../components/SectionCard.js';
+import ActionButton from '../../components/buttons/ActionButton.js';
+import ScrollBody from '../../components/layout/ScrollBody.js';
+import SectionCard from '../../components/layout/SectionCard.js';
 import { useActions, useInitialStoreValue } from '../../context/StoreContext.js';
 import { buildClaimValues, validateClaimForm } from '../../domain/forms/claimForm.js';
 import { selectClaim } from '../../store/state.js';
-import StackScreenFrame from '../shared/StackScreenFrame.js';
-import useEditor from '../shared/useEditor.js';
+import useEditor from '../shared/forms/useEditor.js';
+import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
 import ClaimFields from './ClaimFields.js';
 import FollowUpFields from './FollowUpFields.js';
 

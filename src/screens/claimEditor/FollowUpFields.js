@@ -4,7 +4,7 @@ import ChoiceChips from '../../components/fields/ChoiceChips.js';
 import FormTextField from '../../components/fields/FormTextField.js';
 import { useToday } from '../../context/TodayContext.js';
 import { addCalendarDays } from '../../utils/calendarDate.js';
-import FormDateField from './FormDateField.js';
+import FormDateField from '../shared/forms/FormDateField.js';
 
 const DATE_CHOICES = [
   { text: 'Tomorrow', dayCount: 1 },

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 import { shallow } from 'zustand/shallow';
-import ActionButton from '../../components/ActionButton.js';
-import ScrollBody from '../../components/ScrollBody.js';
+import ActionButton from '../../components/buttons/ActionButton.js';
+import ScrollBody from '../../components/layout/ScrollBody.js';
 import { useActions, useInitialStoreValue, useSettings } from '../../context/StoreContext.js';
 import { useToast } from '../../context/ToastContext.js';
 import { useToday } from '../../context/TodayContext.js';
 import { buildNewClaimValues, validateClaimForm } from '../../domain/forms/claimForm.js';
-import StackScreenFrame from '../shared/StackScreenFrame.js';
-import useEditor from '../shared/useEditor.js';
+import useEditor from '../shared/forms/useEditor.js';
+import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
 import ClaimFields from './ClaimFields.js';
 import DraftOffer from './DraftOffer.js';
 

@@ -2,7 +2,7 @@ import { memo, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useStoreValue } from '../../context/StoreContext.js';
 import { contentColumn, sizes, spacing } from '../../theme/index.js';
-import HistoryNotice from '../shared/HistoryNotice.js';
+import HistoryNotice from '../shared/notices/HistoryNotice.js';
 import ClaimRow from './ClaimRow.js';
 import NoResultsPanel from './NoResultsPanel.js';
 

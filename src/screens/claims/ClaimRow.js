@@ -1,20 +1,20 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import AppText from '../../components/AppText.js';
-import IconText from '../../components/IconText.js';
-import SectionCard from '../../components/SectionCard.js';
-import ToneChip from '../../components/ToneChip.js';
-import TouchTarget from '../../components/TouchTarget.js';
-import WrapRow from '../../components/WrapRow.js';
+import TouchTarget from '../../components/buttons/TouchTarget.js';
+import AppText from '../../components/display/AppText.js';
+import IconText from '../../components/display/IconText.js';
+import ToneChip from '../../components/display/ToneChip.js';
+import SectionCard from '../../components/layout/SectionCard.js';
+import WrapRow from '../../components/layout/WrapRow.js';
 import { useSettings } from '../../context/StoreContext.js';
 import { useToday } from '../../context/TodayContext.js';
 import { formatCountdown, getDeadline } from '../../domain/deadline.js';
 import { listBlockers } from '../../domain/readiness.js';
 import { STATUS_LABELS } from '../../domain/status.js';
 import { colors, spacing, tones } from '../../theme/index.js';
-import ClaimHeadline from '../shared/ClaimHeadline.js';
-import { TONE_BY_RISK, TONE_BY_STATUS } from '../shared/claimTones.js';
-import useOpenClaim from '../shared/useOpenClaim.js';
+import ClaimHeadline from '../shared/claims/ClaimHeadline.js';
+import { TONE_BY_RISK, TONE_BY_STATUS } from '../shared/claims/claimTones.js';
+import useOpenClaim from '../shared/claims/useOpenClaim.js';
 
 function ClaimRow({ claim }) {
   const deadline = getDeadline(claim, useSettings().riskThresholdDays, useToday());

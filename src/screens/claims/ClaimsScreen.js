@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
-import TopBarButton from '../../components/TopBarButton.js';
-import useKeyboardVisibility from '../../components/useKeyboardVisibility.js';
+import TopBarButton from '../../components/buttons/TopBarButton.js';
+import useKeyboardVisibility from '../../components/layout/useKeyboardVisibility.js';
 import { useAllClaims, useStoreValue } from '../../context/StoreContext.js';
 import { hasAnyClaim } from '../../store/state.js';
-import NoClaimsPanel from '../shared/NoClaimsPanel.js';
-import TabScreenFrame from '../shared/TabScreenFrame.js';
-import useListedClaims from '../shared/useListedClaims.js';
+import useListedClaims from '../shared/claims/useListedClaims.js';
+import TabScreenFrame from '../shared/frames/TabScreenFrame.js';
+import NoClaimsPanel from '../shared/notices/NoClaimsPanel.js';
 import ClaimList from './ClaimList.js';
 import ListControls from './ListControls.js';
 

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText.js';
+import IconButton from '../../components/buttons/IconButton.js';
+import AppText from '../../components/display/AppText.js';
+import Icon from '../../components/display/Icon.js';
 import BoxedInput from '../../components/fields/BoxedInput.js';
 import OptionPicker from '../../components/fields/OptionPicker.js';
-import Icon from '../../components/Icon.js';
-import IconButton from '../../components/IconButton.js';
-import WrapRow from '../../components/WrapRow.js';
+import WrapRow from '../../components/layout/WrapRow.js';
 import { useActions, useStoreValue } from '../../context/StoreContext.js';
 import { DEFAULT_LIST_OPTIONS, FILTER_LABELS } from '../../domain/claimList.js';
 import { SORT_LABELS } from '../../domain/ordering.js';

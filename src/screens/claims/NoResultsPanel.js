@@ -1,5 +1,5 @@
-import ActionButton from '../../components/ActionButton.js';
-import MessagePanel from '../../components/MessagePanel.js';
+import ActionButton from '../../components/buttons/ActionButton.js';
+import MessagePanel from '../../components/feedback/MessagePanel.js';
 import { useActions } from '../../context/StoreContext.js';
 import { hasListFilter } from '../../domain/claimList.js';
 import { parseTextField } from '../../domain/forms/fields.js';

@@ -1,9 +1,9 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText.js';
-import Icon from '../../components/Icon.js';
-import IconButton from '../../components/IconButton.js';
-import ListRow from '../../components/ListRow.js';
+import IconButton from '../../components/buttons/IconButton.js';
+import AppText from '../../components/display/AppText.js';
+import Icon from '../../components/display/Icon.js';
+import ListRow from '../../components/lists/ListRow.js';
 import { useActions } from '../../context/StoreContext.js';
 import { useToast } from '../../context/ToastContext.js';
 import { EVIDENCE_STATE_LABELS, isBlockingEvidence } from '../../domain/evidence.js';

@@ -4,8 +4,8 @@ import ChoiceChips from '../../components/fields/ChoiceChips.js';
 import FormSwitchRow from '../../components/fields/FormSwitchRow.js';
 import FormTextField from '../../components/fields/FormTextField.js';
 import useValidatedForm from '../../components/fields/useValidatedForm.js';
-import RadioRow from '../../components/RadioRow.js';
-import RowGroup from '../../components/RowGroup.js';
+import RadioRow from '../../components/lists/RadioRow.js';
+import RowGroup from '../../components/lists/RowGroup.js';
 import { useActions, useInitialStoreValue } from '../../context/StoreContext.js';
 import { useToast } from '../../context/ToastContext.js';
 import {
@@ -22,7 +22,7 @@ import {
 import { selectClaim } from '../../store/state.js';
 import { spacing } from '../../theme/index.js';
 import { removeRecord } from '../../utils/records.js';
-import FormSheet from '../shared/FormSheet.js';
+import FormSheet from '../shared/forms/FormSheet.js';
 
 function StateChoice({ form }) {
   const { field } = useController({ control: form.control, name: 'state' });

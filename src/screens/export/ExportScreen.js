@@ -1,22 +1,22 @@
 import { useMemo, useState } from 'react';
-import ActionButton from '../../components/ActionButton.js';
-import IconTile from '../../components/IconTile.js';
-import ListRow from '../../components/ListRow.js';
-import NoticeBanner from '../../components/NoticeBanner.js';
-import RadioRow from '../../components/RadioRow.js';
-import RowGroup from '../../components/RowGroup.js';
-import ScrollBody from '../../components/ScrollBody.js';
-import SectionCard from '../../components/SectionCard.js';
-import TitledSection from '../../components/TitledSection.js';
+import ActionButton from '../../components/buttons/ActionButton.js';
+import IconTile from '../../components/display/IconTile.js';
+import NoticeBanner from '../../components/feedback/NoticeBanner.js';
+import ScrollBody from '../../components/layout/ScrollBody.js';
+import SectionCard from '../../components/layout/SectionCard.js';
+import TitledSection from '../../components/layout/TitledSection.js';
+import ListRow from '../../components/lists/ListRow.js';
+import RadioRow from '../../components/lists/RadioRow.js';
+import RowGroup from '../../components/lists/RowGroup.js';
 import { useAllClaims, useSettings, useStoreValue } from '../../context/StoreContext.js';
 import { useToday } from '../../context/TodayContext.js';
 import { FILTER_LABELS, hasListFilter } from '../../domain/claimList.js';
 import { CSV_FORMATS, getExportFileName } from '../../domain/export.js';
 import { formatCount } from '../../utils/quantity.js';
 import { joinText } from '../../utils/text.js';
-import HistoryNotice from '../shared/HistoryNotice.js';
-import StackScreenFrame from '../shared/StackScreenFrame.js';
-import useListedClaims from '../shared/useListedClaims.js';
+import useListedClaims from '../shared/claims/useListedClaims.js';
+import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
+import HistoryNotice from '../shared/notices/HistoryNotice.js';
 import useCsvExport from './useCsvExport.js';
 
 const FORMAT_OPTIONS = {

@@ -5,7 +5,7 @@ import { useToast } from '../../context/ToastContext.js';
 import { useToday } from '../../context/TodayContext.js';
 import { getExportFileName } from '../../domain/export.js';
 import { writeCsvInChunks } from '../../store/writeCsvInChunks.js';
-import useGuardedAction from '../shared/useGuardedAction.js';
+import useGuardedAction from '../shared/forms/useGuardedAction.js';
 
 // The share sheet does not report a cancellation, so the entry says "exported" and never "sent".
 const EXPORT_EVENT = { kind: 'exported', detail: 'CSV exported' };

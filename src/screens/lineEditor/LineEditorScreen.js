@@ -1,6 +1,6 @@
-import ActionButton from '../../components/ActionButton.js';
-import ButtonRow from '../../components/ButtonRow.js';
-import ScrollBody from '../../components/ScrollBody.js';
+import ActionButton from '../../components/buttons/ActionButton.js';
+import ButtonRow from '../../components/buttons/ButtonRow.js';
+import ScrollBody from '../../components/layout/ScrollBody.js';
 import { useDependencies } from '../../context/DependenciesContext.js';
 import { useActions, useInitialStoreValue } from '../../context/StoreContext.js';
 import { useToast } from '../../context/ToastContext.js';
@@ -12,9 +12,9 @@ import {
 import { buildComplementaryLine } from '../../domain/lineItems.js';
 import { selectClaim } from '../../store/state.js';
 import { findRecord, removeRecord } from '../../utils/records.js';
-import StackScreenFrame from '../shared/StackScreenFrame.js';
-import useDeleteLine from '../shared/useDeleteLine.js';
-import useEditor from '../shared/useEditor.js';
+import useDeleteLine from '../shared/claims/useDeleteLine.js';
+import useEditor from '../shared/forms/useEditor.js';
+import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
 import LineFields from './LineFields.js';
 import LineSummary from './LineSummary.js';
 import ResolvedCard from './ResolvedCard.js';

@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import ColumnRow from '../../components/ColumnRow.js';
 import FormMoneyField from '../../components/fields/FormMoneyField.js';
 import FormSelectField from '../../components/fields/FormSelectField.js';
 import FormTextField, { IDENTIFIER_INPUT_PROPS } from '../../components/fields/FormTextField.js';
-import SectionCard from '../../components/SectionCard.js';
+import ColumnRow from '../../components/layout/ColumnRow.js';
+import SectionCard from '../../components/layout/SectionCard.js';
 import { useDependencies } from '../../context/DependenciesContext.js';
 import { useSettings } from '../../context/StoreContext.js';
 import { deriveReceivedText } from '../../domain/forms/lineItemForm.js';

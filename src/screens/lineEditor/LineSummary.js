@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText.js';
+import AppText from '../../components/display/AppText.js';
+import NoticeBanner from '../../components/feedback/NoticeBanner.js';
+import WrapRow from '../../components/layout/WrapRow.js';
 import memoizeShallow from '../../components/memoizeShallow.js';
-import NoticeBanner from '../../components/NoticeBanner.js';
-import WrapRow from '../../components/WrapRow.js';
 import { useSettings } from '../../context/StoreContext.js';
 import {
   hasValidAmounts,

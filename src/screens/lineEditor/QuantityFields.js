@@ -1,10 +1,10 @@
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText.js';
-import ColumnRow from '../../components/ColumnRow.js';
+import AppText from '../../components/display/AppText.js';
 import ChoiceChips from '../../components/fields/ChoiceChips.js';
 import FieldMessage from '../../components/fields/FieldMessage.js';
 import FormTextField from '../../components/fields/FormTextField.js';
+import ColumnRow from '../../components/layout/ColumnRow.js';
 import { QUANTITY_NAMES } from '../../domain/forms/lineItemForm.js';
 import { spacing } from '../../theme/index.js';
 

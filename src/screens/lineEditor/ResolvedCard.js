@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import FormSwitchRow from '../../components/fields/FormSwitchRow.js';
-import SectionCard from '../../components/SectionCard.js';
+import SectionCard from '../../components/layout/SectionCard.js';
 import { spacing } from '../../theme/index.js';
 
 function ResolvedCard({ form }) {

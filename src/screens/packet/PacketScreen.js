@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import ActionButton from '../../components/ActionButton.js';
-import AppText from '../../components/AppText.js';
-import CardList from '../../components/CardList.js';
-import ColumnRow from '../../components/ColumnRow.js';
-import NoticeBanner from '../../components/NoticeBanner.js';
+import ActionButton from '../../components/buttons/ActionButton.js';
+import AppText from '../../components/display/AppText.js';
+import NoticeBanner from '../../components/feedback/NoticeBanner.js';
+import ColumnRow from '../../components/layout/ColumnRow.js';
+import CardList from '../../components/lists/CardList.js';
 import { useClaim, useSettings } from '../../context/StoreContext.js';
 import { useToday } from '../../context/TodayContext.js';
 import { buildPacketText } from '../../domain/packet.js';
 import { listBlockers } from '../../domain/readiness.js';
 import { spacing } from '../../theme/index.js';
-import StackScreenFrame from '../shared/StackScreenFrame.js';
+import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
 import usePacketDelivery from './usePacketDelivery.js';
 
 function renderParagraph(paragraph, index) {

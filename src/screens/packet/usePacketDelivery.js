@@ -2,7 +2,7 @@ import { useDependencies } from '../../context/DependenciesContext.js';
 import { useActions } from '../../context/StoreContext.js';
 import { useToast } from '../../context/ToastContext.js';
 import { formatReference } from '../../domain/claim.js';
-import useGuardedAction from '../shared/useGuardedAction.js';
+import useGuardedAction from '../shared/forms/useGuardedAction.js';
 
 /** Copy and Share Text. Each is logged only after it has succeeded. */
 export default function usePacketDelivery(claim, packetText) {

@@ -1,15 +1,15 @@
 import { useForm, useWatch } from 'react-hook-form';
-import ActionButton from '../../components/ActionButton.js';
+import ActionButton from '../../components/buttons/ActionButton.js';
+import NoticeBanner from '../../components/feedback/NoticeBanner.js';
 import FormTextField, { IDENTIFIER_INPUT_PROPS } from '../../components/fields/FormTextField.js';
-import NoticeBanner from '../../components/NoticeBanner.js';
-import ScrollBody from '../../components/ScrollBody.js';
-import SectionCard from '../../components/SectionCard.js';
+import ScrollBody from '../../components/layout/ScrollBody.js';
+import SectionCard from '../../components/layout/SectionCard.js';
 import { useDependencies } from '../../context/DependenciesContext.js';
 import { useActions } from '../../context/StoreContext.js';
 import { useToast } from '../../context/ToastContext.js';
 import { DELETE_CONFIRMATION_WORD, isDeleteConfirmed } from '../../domain/forms/settingsForm.js';
-import StackScreenFrame from '../shared/StackScreenFrame.js';
-import useGuardedAction from '../shared/useGuardedAction.js';
+import useGuardedAction from '../shared/forms/useGuardedAction.js';
+import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
 
 export default function DeleteDataScreen({ navigation }) {
   const { exportFiles } = useDependencies();

@@ -1,13 +1,13 @@
-import ActionButton from '../../components/ActionButton.js';
+import ActionButton from '../../components/buttons/ActionButton.js';
 import FormTextField from '../../components/fields/FormTextField.js';
-import ScrollBody from '../../components/ScrollBody.js';
-import SectionCard from '../../components/SectionCard.js';
+import ScrollBody from '../../components/layout/ScrollBody.js';
+import SectionCard from '../../components/layout/SectionCard.js';
 import { useConfirmation } from '../../context/ConfirmationContext.js';
 import { useActions, useSettings, useStoreValue } from '../../context/StoreContext.js';
 import { validateSettingsForm } from '../../domain/forms/settingsForm.js';
 import { hasAnyClaim } from '../../store/state.js';
-import StackScreenFrame from '../shared/StackScreenFrame.js';
-import useEditor from '../shared/useEditor.js';
+import useEditor from '../shared/forms/useEditor.js';
+import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
 import { SETTING_FIELDS } from './settingFields.js';
 
 function buildCurrencyDialog(previousCurrency, currency) {

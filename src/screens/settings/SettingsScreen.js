@@ -1,14 +1,14 @@
 import appConfig from '../../../app.json';
-import AppText from '../../components/AppText.js';
-import Icon from '../../components/Icon.js';
-import ListRow from '../../components/ListRow.js';
-import RowGroup from '../../components/RowGroup.js';
-import ScrollBody from '../../components/ScrollBody.js';
-import TitledSection from '../../components/TitledSection.js';
+import AppText from '../../components/display/AppText.js';
+import Icon from '../../components/display/Icon.js';
+import ScrollBody from '../../components/layout/ScrollBody.js';
+import TitledSection from '../../components/layout/TitledSection.js';
+import ListRow from '../../components/lists/ListRow.js';
+import RowGroup from '../../components/lists/RowGroup.js';
 import { useSettings } from '../../context/StoreContext.js';
 import { colors } from '../../theme/index.js';
 import { truncateText } from '../../utils/text.js';
-import TabScreenFrame from '../shared/TabScreenFrame.js';
+import TabScreenFrame from '../shared/frames/TabScreenFrame.js';
 import { SETTING_FIELDS } from './settingFields.js';
 
 const SETTING_NAMES_BY_GROUP = {

@@ -1,9 +1,9 @@
-import ActionButton from '../../components/ActionButton.js';
-import AppLogo from '../../components/AppLogo.js';
-import MessagePanel from '../../components/MessagePanel.js';
-import ScreenFrame from '../../components/ScreenFrame.js';
-import ScrollBody from '../../components/ScrollBody.js';
-import TopBar from '../../components/TopBar.js';
+import ActionButton from '../../components/buttons/ActionButton.js';
+import AppLogo from '../../components/display/AppLogo.js';
+import MessagePanel from '../../components/feedback/MessagePanel.js';
+import ScreenFrame from '../../components/layout/ScreenFrame.js';
+import ScrollBody from '../../components/layout/ScrollBody.js';
+import TopBar from '../../components/layout/TopBar.js';
 
 /** A full-screen error that renders outside the navigator. */
 export default function FaultScreen({ actionTitle, onAction, ...panelProps }) {

@@ -1,11 +1,11 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import ActionButton from '../../components/ActionButton.js';
-import AppLogo from '../../components/AppLogo.js';
-import AppText from '../../components/AppText.js';
-import IconTile from '../../components/IconTile.js';
-import ScreenFrame from '../../components/ScreenFrame.js';
-import SectionCard from '../../components/SectionCard.js';
+import ActionButton from '../../components/buttons/ActionButton.js';
+import AppLogo from '../../components/display/AppLogo.js';
+import AppText from '../../components/display/AppText.js';
+import IconTile from '../../components/display/IconTile.js';
+import ScreenFrame from '../../components/layout/ScreenFrame.js';
+import SectionCard from '../../components/layout/SectionCard.js';
 import { colors, contentColumn, spacing } from '../../theme/index.js';
 
 const NOTES = [

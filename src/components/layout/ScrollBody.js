@@ -1,0 +1,64 @@
+import { createContext, useCallback, useContext, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { contentColumn, spacing } from '../../theme/index.js';
+
+const RevealContext = createContext(() => {});
+
+/** Returns `revealView(view)`, which scrolls the enclosing ScrollBody until `view` is visible. */
+export function useRevealView() {
+  return useContext(RevealContext);
+}
+
+/** Returns the nearest scroll offset that shows a block; its top, if it exceeds the viewport. */
+export function calculateRevealOffset({ top, height }, viewport) {
+  const maxOffset = top - spacing.lg;
+  const minOffset = top + height + spacing.lg - viewport.height;
+  return Math.max(0, Math.min(maxOffset, Math.max(minOffset, viewport.offset)));
+}
+
+export default function ScrollBody({ style, contentStyle, children }) {
+  const scrollViewRef = useRef(null);
+  const contentRef = useRef(null);
+  const viewportRef = useRef({ offset: 0, height: 0 });
+  const revealedViewRef = useRef(null);
+
+  /** Null stops tracking the last revealed view. */
+  const revealView = useCallback((view) => {
+    revealedViewRef.current = view;
+    view?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const y = calculateRevealOffset({ top, height }, viewportRef.current);
+      if (y !== viewportRef.current.offset) scrollViewRef.current?.scrollTo({ y });
+    });
+  }, []);
+
+  // The viewport shrinks when the keyboard opens, which can hide the focused field.
+  function handleLayout({ nativeEvent }) {
+    viewportRef.current.height = nativeEvent.layout.height;
+    revealView(revealedViewRef.current);
+  }
+
+  function handleScroll({ nativeEvent }) {
+    viewportRef.current.offset = nativeEvent.contentOffset.y;
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onLayout={handleLayout}
+      onScroll={handleScroll}
+      style={style}
+      contentContainerStyle={styles.container}
+    >
+      <View ref={contentRef} collapsable={false} style={[styles.content, contentStyle]}>
+        <RevealContext value={revealView}>{children}</RevealContext>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  content: { ...contentColumn, flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+});

@@ -1,0 +1,29 @@
+import { useRef, useState } from 'react';
+import { useToast } from '../../../context/ToastContext.js';
+
+/**
+ * Returns `runAction(action)`, which ignores calls while an earlier action is pending, so that a
+ * double tap acts once. A rejection goes to `onError`, or to a toast by default.
+ */
+export default function useGuardedAction(onError) {
+  const { reportWriteError, clearFailure } = useToast();
+  const [isBusy, setIsBusy] = useState(false);
+  const isPendingRef = useRef(false);
+
+  async function runAction(action) {
+    if (isPendingRef.current) return;
+    isPendingRef.current = true;
+    setIsBusy(true);
+    clearFailure();
+    try {
+      await action();
+    } catch (error) {
+      (onError ?? reportWriteError)(error);
+    } finally {
+      isPendingRef.current = false;
+      setIsBusy(false);
+    }
+  }
+
+  return { runAction, isBusy };
+}
