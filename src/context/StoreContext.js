@@ -13,10 +13,10 @@ export function StoreProvider({ children }) {
   const [appStore] = useState(() => createAppStore(dependencies));
 
   useEffect(() => {
-    const { loadStartupData, flushDraftWrite } = appStore.actions;
+    const { loadStartupData, flushUnsavedClaimWrite } = appStore.actions;
     loadStartupData();
     // Timers stop in the background, where the system may kill the app.
-    const subscription = AppState.addEventListener('change', flushDraftWrite);
+    const subscription = AppState.addEventListener('change', flushUnsavedClaimWrite);
     return () => subscription.remove();
   }, [appStore]);
 

@@ -37,7 +37,7 @@ export function ToastProvider({ children }) {
       return writePromise.catch(reportWriteError);
     }
 
-    /** `undoChange` is an asynchronous write. If storage fails it, Undo stays on offer. */
+    /** `undoChange` is an asynchronous write. If storage fails it, Undo remains enabled. */
     function reportUndoable(message, undoChange, isError = false) {
       function onUndo() {
         setToast(null);

@@ -1,10 +1,16 @@
 import { createSerialQueue } from '../utils/async.js';
 import { readClaimRows, writeClaimRows } from './claimRows.js';
 import { classifyError, prepareDatabase, runTransaction } from './connection.js';
-import { ACTIVITY_ENTRIES, buildPlaceholders, CLAIM_DRAFT, SETTINGS, writeRows } from './tables.js';
+import {
+  ACTIVITY_ENTRIES,
+  buildPlaceholders,
+  UNSAVED_CLAIM,
+  SETTINGS,
+  writeRows,
+} from './tables.js';
 
 const SINGLE_ROW_ID = 1;
-const DELETE_DRAFT_SQL = 'DELETE FROM claim_draft';
+const DELETE_UNSAVED_CLAIM_SQL = 'DELETE FROM claim_draft';
 
 function buildActiveCondition(activeStatuses) {
   return `(archived = 0 AND status IN ${buildPlaceholders(activeStatuses.length)})`;
@@ -59,11 +65,11 @@ export function createSqliteRepository(openDatabase) {
       }),
 
     /** `previousClaim` is the stored version, or null for a new claim. */
-    writeClaim: ({ previousClaim, claim, activityEntries, shouldDeleteDraft = false }) =>
+    writeClaim: ({ previousClaim, claim, activityEntries, shouldDeleteUnsavedClaim = false }) =>
       runWrite(async () => {
         await writeClaimRows(database, previousClaim, claim);
         await writeRows(database, ACTIVITY_ENTRIES, activityEntries);
-        if (shouldDeleteDraft) await database.runAsync(DELETE_DRAFT_SQL);
+        if (shouldDeleteUnsavedClaim) await database.runAsync(DELETE_UNSAVED_CLAIM_SQL);
       }),
 
     deleteClaim: (claimId) =>
@@ -92,29 +98,29 @@ export function createSqliteRepository(openDatabase) {
     writeSettings: (settings) =>
       runWrite(() => writeRows(database, SETTINGS, [{ ...settings, id: SINGLE_ROW_ID }])),
 
-    readDraft: () =>
+    readUnsavedClaim: () =>
       runQuery(async () => {
-        const row = await database.getFirstAsync(CLAIM_DRAFT.selectSql);
+        const row = await database.getFirstAsync(UNSAVED_CLAIM.selectSql);
         return row && JSON.parse(row.valuesJson);
       }),
 
-    /** Null deletes the draft. */
-    writeDraft: (values) =>
+    /** Null deletes the unsaved claim. */
+    writeUnsavedClaim: (values) =>
       runWrite(() =>
         values
-          ? writeRows(database, CLAIM_DRAFT, [
+          ? writeRows(database, UNSAVED_CLAIM, [
               { id: SINGLE_ROW_ID, valuesJson: JSON.stringify(values) },
             ])
-          : database.runAsync(DELETE_DRAFT_SQL),
+          : database.runAsync(DELETE_UNSAVED_CLAIM_SQL),
       ),
 
     async deleteAllData() {
       await runWrite(async () => {
         await database.runAsync('DELETE FROM claims');
         await database.runAsync('DELETE FROM settings');
-        await database.runAsync(DELETE_DRAFT_SQL);
+        await database.runAsync(DELETE_UNSAVED_CLAIM_SQL);
       });
-      // The deletion stands if VACUUM fails: secure_delete has already zeroed the content.
+      // The deletion is committed even if VACUUM fails: secure_delete has already zeroed the content.
       await runQuery(() => database.execAsync('VACUUM')).catch(() => {});
     },
   };

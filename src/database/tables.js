@@ -97,7 +97,7 @@ export const SETTINGS = defineTable({
   ],
 });
 
-export const CLAIM_DRAFT = defineTable({
+export const UNSAVED_CLAIM = defineTable({
   name: 'claim_draft',
   conflictKey: ['id'],
   fieldNames: ['id', 'valuesJson'],

@@ -2,13 +2,13 @@ import { formatCount } from '../utils/quantity.js';
 import { joinText } from '../utils/text.js';
 import { isBlockingEvidence } from './evidence.js';
 
-export function listMissingProof(claim) {
+export function listMissingEvidence(claim) {
   return claim.evidenceItems.filter(isBlockingEvidence).map(({ label }) => label);
 }
 
 /** Returns the names of everything that breaks the Ready rule. */
 export function listBlockers(claim) {
-  const blockers = listMissingProof(claim);
+  const blockers = listMissingEvidence(claim);
   if (claim.lineItems.length === 0) blockers.push('At least one line item');
   if (!claim.carrier) blockers.push('Carrier');
   if (!claim.proNumber && !claim.bolNumber) blockers.push('PRO or BOL number');
@@ -27,13 +27,13 @@ export function canMarkReady(claim) {
 
 export function countRequiredEvidence(claim) {
   const requiredCount = claim.evidenceItems.filter(({ required }) => required).length;
-  return { requiredCount, satisfiedCount: requiredCount - listMissingProof(claim).length };
+  return { requiredCount, satisfiedCount: requiredCount - listMissingEvidence(claim).length };
 }
 
 export function describePacketRisk(claim) {
   if (isReady(claim)) return 'Packet ready to send';
 
-  const missingCount = listMissingProof(claim).length;
+  const missingCount = listMissingEvidence(claim).length;
   const causes = [
     missingCount > 0 && `${formatCount(missingCount, 'required item')} missing`,
     claim.lineItems.length === 0 && 'no line items',

@@ -11,7 +11,7 @@ import { buildClaimPatch, buildRemovalPatch, combineClaims, selectClaim } from '
  * changes the state only after the commit. If it rejects, nothing has changed.
  */
 export function createClaimActions(services) {
-  const { store, repository, enqueueAction, generateId, getCurrentTime, cancelDraftWrite } =
+  const { store, repository, enqueueAction, generateId, getCurrentTime, cancelUnsavedClaimWrite } =
     services;
 
   const createChangeContext = () => ({ now: getCurrentTime().toISOString(), generateId });
@@ -22,14 +22,19 @@ export function createClaimActions(services) {
     return claim;
   }
 
-  async function commitClaim(previousClaim, changedClaim, { context, shouldDeleteDraft }) {
+  async function commitClaim(previousClaim, changedClaim, { context, shouldDeleteUnsavedClaim }) {
     const { claim, activityEntries } = reconcileClaim(previousClaim, changedClaim, context);
     if (activityEntries.length === 0) return claim;
 
-    await repository.writeClaim({ previousClaim, claim, activityEntries, shouldDeleteDraft });
+    await repository.writeClaim({
+      previousClaim,
+      claim,
+      activityEntries,
+      shouldDeleteUnsavedClaim,
+    });
     store.setState((state) => ({
       ...buildClaimPatch(state, previousClaim, claim),
-      ...(shouldDeleteDraft && { draft: null }),
+      ...(shouldDeleteUnsavedClaim && { unsavedClaim: null }),
     }));
     return claim;
   }
@@ -49,12 +54,12 @@ export function createClaimActions(services) {
 
   return {
     createClaim(fields) {
-      cancelDraftWrite();
+      cancelUnsavedClaimWrite();
       return enqueueAction(() => {
         const context = createChangeContext();
         return commitClaim(null, createClaim(fields, context), {
           context,
-          shouldDeleteDraft: true,
+          shouldDeleteUnsavedClaim: true,
         });
       });
     },

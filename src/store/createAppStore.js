@@ -1,21 +1,21 @@
 import { createStore } from 'zustand/vanilla';
 import { createSerialQueue } from '../utils/async.js';
 import { createClaimActions } from './claimActions.js';
-import { createDraftActions } from './draftActions.js';
 import { createLoadActions } from './loadActions.js';
 import { EMPTY_STATE } from './state.js';
+import { createUnsavedClaimActions } from './unsavedClaimActions.js';
 
 /** Returns `{ store, actions }`: the in-memory state, and the only functions that change it. */
 export function createAppStore({ repository, generateId, getCurrentTime }) {
   const store = createStore(() => ({ ...EMPTY_STATE, startupStatus: 'loading' }));
   const enqueueAction = createSerialQueue();
   const services = { store, repository, enqueueAction, generateId, getCurrentTime };
-  const { cancelDraftWrite, ...draftActions } = createDraftActions(services);
+  const { cancelUnsavedClaimWrite, ...unsavedClaimActions } = createUnsavedClaimActions(services);
 
   const actions = {
     ...createLoadActions(services),
-    ...createClaimActions({ ...services, cancelDraftWrite }),
-    ...draftActions,
+    ...createClaimActions({ ...services, cancelUnsavedClaimWrite }),
+    ...unsavedClaimActions,
 
     setListOptions(options) {
       store.setState((state) => ({ listOptions: { ...state.listOptions, ...options } }));
@@ -29,7 +29,7 @@ export function createAppStore({ repository, generateId, getCurrentTime }) {
       }),
 
     deleteAllData() {
-      cancelDraftWrite();
+      cancelUnsavedClaimWrite();
       return enqueueAction(async () => {
         await repository.deleteAllData();
         store.setState(EMPTY_STATE);

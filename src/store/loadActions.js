@@ -18,7 +18,7 @@ export function createLoadActions({ store, repository, enqueueAction }) {
       historyClaims: [],
       historyStatus: hasHistory ? 'loading' : 'loaded',
       settings: (await repository.readSettings()) ?? DEFAULT_SETTINGS,
-      draft: await repository.readDraft(),
+      unsavedClaim: await repository.readUnsavedClaim(),
     };
   }
 

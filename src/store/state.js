@@ -13,7 +13,7 @@ export const EMPTY_STATE = {
   activeClaims: [],
   historyClaims: [],
   settings: DEFAULT_SETTINGS,
-  draft: null,
+  unsavedClaim: null,
   listOptions: DEFAULT_LIST_OPTIONS,
   // Incremented by each write of activity entries, which are read on demand.
   activityRevision: 0,

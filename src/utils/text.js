@@ -1,7 +1,7 @@
 const LETTER_REPLACEMENTS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ł: 'l', ı: 'i' };
 const NON_ASCII_PATTERN = /[^ -~]/;
 
-/** Removes NUL, at which iOS truncates a bound SQL string, and zero-width paste residue. */
+/** Removes NUL, at which iOS truncates a bound SQL string, and zero-width control characters. */
 function removeInvisibleCharacters(text) {
   return text.replace(/[\0\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g, '');
 }

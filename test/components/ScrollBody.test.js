@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 import FormTextField from '../../src/components/fields/FormTextField.js';
 import useValidatedForm from '../../src/components/fields/useValidatedForm.js';
-import ScrollBody, { calculateRevealOffset } from '../../src/components/layout/ScrollBody.js';
+import ScrollBody, { calculateScrollOffset } from '../../src/components/layout/ScrollBody.js';
 
 test.each([
   ['a visible block stays', { top: 300, height: 80 }, 200],
@@ -10,7 +10,7 @@ test.each([
   ['a block below scrolls to the bottom edge', { top: 900, height: 80 }, 596],
   ['a block taller than the viewport shows its top', { top: 900, height: 700 }, 884],
 ])('%s', (_name, block, expected) => {
-  expect(calculateRevealOffset(block, { offset: 200, height: 400 })).toBe(expected);
+  expect(calculateScrollOffset(block, { offset: 200, height: 400 })).toBe(expected);
 });
 
 function NotesForm() {

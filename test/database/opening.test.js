@@ -13,14 +13,14 @@ async function buildNewerFile() {
   return database.closeToBytes();
 }
 
-test('a version 1 database opens whole', async () => {
+test('a version 1 database returns every record', async () => {
   const { repository } = await openSqliteStorage(VERSION_1_BYTES);
   const claims = await readAllClaims(repository);
   expect({
     claims,
     activity: await Promise.all(claims.map(({ id }) => repository.readActivity(id))),
     settings: await repository.readSettings(),
-    draft: await repository.readDraft(),
+    draft: await repository.readUnsavedClaim(),
   }).toMatchObject(expectedContent);
 });
 
@@ -28,7 +28,7 @@ async function attemptReadAndWrite(fileBytes) {
   const { database, repository } = await openSqliteStorage(fileBytes);
   const results = await Promise.allSettled([
     readAllClaims(repository),
-    repository.writeDraft({ carrier: 'A' }),
+    repository.writeUnsavedClaim({ carrier: 'A' }),
   ]);
   return { database, errorCodes: results.map(({ reason }) => reason?.code) };
 }
@@ -86,8 +86,8 @@ describe.each([...Array(MIGRATION_STATEMENT_COUNT).keys()])(
     });
 
     test('does not prevent the next attempt', async () => {
-      await storage.repository.writeDraft({ carrier: 'A' });
-      expect(await storage.repository.readDraft()).toEqual({ carrier: 'A' });
+      await storage.repository.writeUnsavedClaim({ carrier: 'A' });
+      expect(await storage.repository.readUnsavedClaim()).toEqual({ carrier: 'A' });
     });
   },
 );

@@ -9,7 +9,7 @@ import {
   writeClaims,
 } from '../support/storage.js';
 
-const DRAFT = { carrier: 'Nor\0', nextActionDate: null };
+const UNSAVED_VALUES = { carrier: 'Nor\0', nextActionDate: null };
 
 function buildEntry(claim, detail) {
   return { id: generateTestId(), claimId: claim.id, at: NOW, kind: 'edit', detail };
@@ -106,28 +106,31 @@ describe.each([
   });
 
   test.each([
-    [false, DRAFT],
+    [false, UNSAVED_VALUES],
     [true, null],
-  ])('with shouldDeleteDraft %s, the draft is %j', async (shouldDeleteDraft, expected) => {
-    await repository.writeDraft(DRAFT);
-    await repository.writeClaim({
-      previousClaim: null,
-      claim,
-      activityEntries: [],
-      shouldDeleteDraft,
-    });
-    expect(await repository.readDraft()).toEqual(expected);
-  });
+  ])(
+    'with shouldDeleteUnsavedClaim %s, the unsaved claim is %j',
+    async (shouldDeleteUnsavedClaim, expected) => {
+      await repository.writeUnsavedClaim(UNSAVED_VALUES);
+      await repository.writeClaim({
+        previousClaim: null,
+        claim,
+        activityEntries: [],
+        shouldDeleteUnsavedClaim,
+      });
+      expect(await repository.readUnsavedClaim()).toEqual(expected);
+    },
+  );
 
-  test('deleteAllData removes claims, settings and the draft', async () => {
+  test('deleteAllData removes claims, settings and the unsaved claim', async () => {
     await writeClaims(repository, [claim]);
     await repository.writeSettings(SAMPLE_SETTINGS);
-    await repository.writeDraft(DRAFT);
+    await repository.writeUnsavedClaim(UNSAVED_VALUES);
     await repository.deleteAllData();
     expect([
       await readAllClaims(repository),
       await repository.readSettings(),
-      await repository.readDraft(),
+      await repository.readUnsavedClaim(),
     ]).toEqual([[], null, null]);
   });
 });

@@ -32,7 +32,7 @@ test('every table is STRICT', async () => {
 test('the connection is opened once', async () => {
   const openDatabase = jest.fn(() => openSqlJsDatabase());
   const repository = createSqliteRepository(openDatabase);
-  await Promise.all([repository.readSettings(), repository.readDraft()]);
+  await Promise.all([repository.readSettings(), repository.readUnsavedClaim()]);
   expect(openDatabase).toHaveBeenCalledTimes(1);
 });
 
@@ -102,7 +102,7 @@ describe('text in the database file', () => {
 
   test('is gone after Delete all data', async () => {
     const { database, repository, actions } = await startStoreWithSecret();
-    await repository.writeDraft({ carrier: SECRET });
+    await repository.writeUnsavedClaim({ carrier: SECRET });
     await repository.writeSettings({ ...SAMPLE_SETTINGS, companyName: SECRET });
     await actions.deleteAllData();
     expect(database.closeToBytes().includes(SECRET)).toBe(false);

@@ -9,7 +9,7 @@ function createEmptyTables() {
     evidenceItems: [],
     activityEntries: [],
     settings: null,
-    draft: null,
+    unsavedClaim: null,
   };
 }
 
@@ -56,14 +56,14 @@ export function createFakeRepository() {
         .sort((left, right) => compareText(left.id, right.id))
         .slice(0, limit),
 
-    writeClaim({ claim, activityEntries, shouldDeleteDraft }) {
+    writeClaim({ claim, activityEntries, shouldDeleteUnsavedClaim }) {
       const { lineItems, evidenceItems, ...claimRow } = cloneValue(claim);
       return writeTables({
         claims: [...omitClaim(claim.id), claimRow],
         lineItems: [...omitChildren('lineItems', claim.id), ...lineItems],
         evidenceItems: [...omitChildren('evidenceItems', claim.id), ...evidenceItems],
         activityEntries: [...tables.activityEntries, ...activityEntries],
-        draft: shouldDeleteDraft ? null : tables.draft,
+        unsavedClaim: shouldDeleteUnsavedClaim ? null : tables.unsavedClaim,
       });
     },
 
@@ -80,8 +80,8 @@ export function createFakeRepository() {
       writeTables({ activityEntries: [...tables.activityEntries, ...entries] }),
     readSettings: async () => cloneValue(tables.settings),
     writeSettings: (settings) => writeTables({ settings }),
-    readDraft: async () => cloneValue(tables.draft),
-    writeDraft: (draft) => writeTables({ draft }),
+    readUnsavedClaim: async () => cloneValue(tables.unsavedClaim),
+    writeUnsavedClaim: (unsavedClaim) => writeTables({ unsavedClaim }),
     deleteAllData: () => writeTables(createEmptyTables()),
   };
 }

@@ -4,7 +4,7 @@ import { fillFields, tapControls } from '../support/user.js';
 // Every row and section renders text, so the rendered texts identify what has rendered again.
 const mockRenderedTexts = [];
 jest.mock('../../src/components/display/AppText.js', () => {
-  const AppText = jest.requireActual('../../src/components/AppText.js').default;
+  const AppText = jest.requireActual('../../src/components/display/AppText.js').default;
   return function RecordingText(props) {
     const parts = [props.children].flat().filter((child) => child && typeof child !== 'object');
     mockRenderedTexts.push(parts.join(''));

@@ -1,4 +1,4 @@
-import { DRAFT_DEBOUNCE_MS } from '../../src/store/draftActions.js';
+import { UNSAVED_CLAIM_DEBOUNCE_MS } from '../../src/store/unsavedClaimActions.js';
 import { launchApp } from '../support/launchApp.js';
 import {
   advanceTime,
@@ -19,7 +19,7 @@ beforeEach(async () => {
 });
 
 async function restartAtNewClaim() {
-  await advanceTime(DRAFT_DEBOUNCE_MS);
+  await advanceTime(UNSAVED_CLAIM_DEBOUNCE_MS);
   await app.restartApp();
   await tapControls('New Claim');
 }
@@ -46,7 +46,7 @@ test('Discard and Start New opens a blank form and deletes it', async () => {
   await restartAtNewClaim();
   await tapControls('Discard and Start New');
   expect(getFieldText('Carrier')).toBe('');
-  expect(await app.repository.readDraft()).toBeNull();
+  expect(await app.repository.readUnsavedClaim()).toBeNull();
 });
 
 test.each([
@@ -54,7 +54,7 @@ test.each([
   ['Discard', () => tapControls('Cancel', 'Discard')],
   ['erasing the input', () => fillFields({ Carrier: '', 'PRO number': '' })],
 ])('it is not offered after %s', async (_name, finishClaim) => {
-  await advanceTime(DRAFT_DEBOUNCE_MS);
+  await advanceTime(UNSAVED_CLAIM_DEBOUNCE_MS);
   await finishClaim();
   await restartAtNewClaim();
   expectNoText('You have an unsaved claim');
@@ -62,18 +62,18 @@ test.each([
 
 test('it is written at once when the app goes to the background', async () => {
   await changeAppState('background');
-  expect(await app.repository.readDraft()).toMatchObject({ proNumber: '007' });
+  expect(await app.repository.readUnsavedClaim()).toMatchObject({ proNumber: '007' });
 });
 
 test('a failed write does not disturb typing', async () => {
   app.repository.failNextWrite();
-  await advanceTime(DRAFT_DEBOUNCE_MS);
+  await advanceTime(UNSAVED_CLAIM_DEBOUNCE_MS);
   expectNoText(/Couldn’t/);
   expect(getFieldText('Carrier')).toBe('Ridgeway');
 });
 
 test('a failed Discard still leaves the editor, and says so', async () => {
-  await advanceTime(DRAFT_DEBOUNCE_MS);
+  await advanceTime(UNSAVED_CLAIM_DEBOUNCE_MS);
   app.repository.failNextWrite();
   await tapControls('Cancel', 'Discard');
   expectText('No claims yet');

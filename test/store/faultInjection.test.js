@@ -29,15 +29,15 @@ const ARGUMENTS_BY_OPERATION = [
   ['restoreEvidenceItem', claim.id, { ...customItem, id: 'deleted-item', label: 'Tally' }],
   ['logActivity', claims.map(({ id }) => id), { kind: 'exported', detail: 'CSV exported' }],
   ['updateSettings', { currency: 'EUR' }],
-  ['discardDraft'],
+  ['discardUnsavedClaim'],
   ['deleteAllData'],
 ];
 
 async function startScenario() {
   const context = await startSqliteStore(claims);
   await context.actions.updateSettings({ companyName: 'Sample Supply Co.' });
-  context.actions.scheduleDraftWrite({ carrier: 'Unsaved' });
-  await context.actions.flushDraftWrite();
+  context.actions.scheduleUnsavedClaimWrite({ carrier: 'Unsaved' });
+  await context.actions.flushUnsavedClaimWrite();
   return context;
 }
 

@@ -21,7 +21,7 @@ async function readContent(repository) {
     claims,
     activity: await Promise.all(claims.map(({ id }) => repository.readActivity(id))),
     settings: await repository.readSettings(),
-    draft: await repository.readDraft(),
+    unsavedClaim: await repository.readUnsavedClaim(),
   };
 }
 
@@ -78,7 +78,7 @@ test(
 );
 
 test(
-  'status Ready never stands on a claim that breaks the Ready rule',
+  'status Ready implies the Ready rule',
   async () => {
     let checkedCount = 0;
 

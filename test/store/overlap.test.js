@@ -43,7 +43,7 @@ describe('overlapping edits', () => {
     await expect(actions.setStatus(claim.id, 'ready')).rejects.toMatchObject({ code: 'notReady' });
   });
 
-  test('an edit queued behind a delete does not resurrect the claim', async () => {
+  test('an edit queued behind a delete does not recreate the claim', async () => {
     await Promise.allSettled([actions.deleteClaim(claim.id), toggleItem('Packing list')]);
     await expectStoredAndShown(context, 0);
   });

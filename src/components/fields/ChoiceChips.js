@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     marginVertical: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: 9,
-    backgroundColor: colors.primaryWash,
+    backgroundColor: colors.primaryBackground,
     borderRadius: radii.pill,
   },
 });

@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
-import { useRevealView } from '../layout/ScrollBody.js';
+import { useScrollIntoView } from '../layout/ScrollBody.js';
 import BoxedInput from './BoxedInput.js';
 import FieldFrame from './FieldFrame.js';
 
@@ -33,18 +33,18 @@ export default function FormTextField({
   const error = fieldState.error?.message;
   const frameRef = useRef(null);
   const inputRef = useRef(null);
-  const revealView = useRevealView();
+  const scrollIntoView = useScrollIntoView();
 
-  // Revealed here too, because focusing an input that already has the focus fires no event.
+  // Scrolled to here too, because focusing an input that already has the focus fires no event.
   useImperativeHandle(
     field.ref,
     () => ({
       focus() {
         inputRef.current.focus();
-        revealView(frameRef.current);
+        scrollIntoView(frameRef.current);
       },
     }),
-    [revealView],
+    [scrollIntoView],
   );
 
   function handleChangeText(text) {
@@ -53,7 +53,7 @@ export default function FormTextField({
   }
 
   function handleBlur() {
-    revealView(null);
+    scrollIntoView(null);
     const text = form.getValues(name);
     if (text === '') return;
 
@@ -84,7 +84,7 @@ export default function FormTextField({
         isInvalid={Boolean(error)}
         multiline={multiline}
         onChangeText={handleChangeText}
-        onFocus={() => revealView(frameRef.current)}
+        onFocus={() => scrollIntoView(frameRef.current)}
         onBlur={handleBlur}
         {...(!multiline && returnKeyProps)}
         {...inputProps}

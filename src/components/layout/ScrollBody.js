@@ -2,15 +2,15 @@ import { createContext, useCallback, useContext, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { contentColumn, spacing } from '../../theme/index.js';
 
-const RevealContext = createContext(() => {});
+const ScrollIntoViewContext = createContext(() => {});
 
-/** Returns `revealView(view)`, which scrolls the enclosing ScrollBody until `view` is visible. */
-export function useRevealView() {
-  return useContext(RevealContext);
+/** Returns `scrollIntoView(view)`, which scrolls the enclosing ScrollBody until `view` is visible. */
+export function useScrollIntoView() {
+  return useContext(ScrollIntoViewContext);
 }
 
 /** Returns the nearest scroll offset that shows a block; its top, if it exceeds the viewport. */
-export function calculateRevealOffset({ top, height }, viewport) {
+export function calculateScrollOffset({ top, height }, viewport) {
   const maxOffset = top - spacing.lg;
   const minOffset = top + height + spacing.lg - viewport.height;
   return Math.max(0, Math.min(maxOffset, Math.max(minOffset, viewport.offset)));
@@ -20,13 +20,13 @@ export default function ScrollBody({ style, contentStyle, children }) {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
-  const revealedViewRef = useRef(null);
+  const trackedViewRef = useRef(null);
 
-  /** Null stops tracking the last revealed view. */
-  const revealView = useCallback((view) => {
-    revealedViewRef.current = view;
+  /** Null stops tracking the last view. */
+  const scrollIntoView = useCallback((view) => {
+    trackedViewRef.current = view;
     view?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const y = calculateRevealOffset({ top, height }, viewportRef.current);
+      const y = calculateScrollOffset({ top, height }, viewportRef.current);
       if (y !== viewportRef.current.offset) scrollViewRef.current?.scrollTo({ y });
     });
   }, []);
@@ -34,7 +34,7 @@ export default function ScrollBody({ style, contentStyle, children }) {
   // The viewport shrinks when the keyboard opens, which can hide the focused field.
   function handleLayout({ nativeEvent }) {
     viewportRef.current.height = nativeEvent.layout.height;
-    revealView(revealedViewRef.current);
+    scrollIntoView(trackedViewRef.current);
   }
 
   function handleScroll({ nativeEvent }) {
@@ -52,7 +52,7 @@ export default function ScrollBody({ style, contentStyle, children }) {
       contentContainerStyle={styles.container}
     >
       <View ref={contentRef} collapsable={false} style={[styles.content, contentStyle]}>
-        <RevealContext value={revealView}>{children}</RevealContext>
+        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
       </View>
     </ScrollView>
   );

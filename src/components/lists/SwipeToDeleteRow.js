@@ -17,10 +17,10 @@ export default function SwipeToDeleteRow({ name, onDelete, renderRow }) {
   const [translateX] = useState(() => new Animated.Value(0));
   const [isOpen, setIsOpen] = useState(false);
 
-  const { panGesture, settleRow } = useMemo(() => {
+  const { panGesture, snapRow } = useMemo(() => {
     const startOffset = isOpen ? -ACTION_WIDTH : 0;
 
-    function settleRow(shouldOpen) {
+    function snapRow(shouldOpen) {
       setIsOpen(shouldOpen);
       const toValue = shouldOpen ? -ACTION_WIDTH : 0;
       Animated.timing(translateX, { toValue, duration: 140, useNativeDriver: false }).start();
@@ -34,8 +34,8 @@ export default function SwipeToDeleteRow({ name, onDelete, renderRow }) {
       .onUpdate(({ translationX }) => {
         translateX.setValue(Math.max(-ACTION_WIDTH, Math.min(0, startOffset + translationX)));
       })
-      .onEnd(({ translationX }) => settleRow(startOffset + translationX < -ACTION_WIDTH / 2));
-    return { panGesture, settleRow };
+      .onEnd(({ translationX }) => snapRow(startOffset + translationX < -ACTION_WIDTH / 2));
+    return { panGesture, snapRow };
   }, [isOpen, name, translateX]);
 
   return (
@@ -60,7 +60,7 @@ export default function SwipeToDeleteRow({ name, onDelete, renderRow }) {
             <Pressable
               role="button"
               aria-label="Hide Delete"
-              onPress={() => settleRow(false)}
+              onPress={() => snapRow(false)}
               style={StyleSheet.absoluteFill}
             />
           )}

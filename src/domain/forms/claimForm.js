@@ -8,7 +8,7 @@ import {
   parseTextField,
 } from './fields.js';
 
-// These values are also the stored format of the unsaved claim: keep older drafts readable.
+// These values are also the stored format of the unsaved claim: keep older values readable.
 export function buildNewClaimValues(settings, today) {
   return {
     type: 'damaged',

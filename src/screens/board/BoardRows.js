@@ -7,7 +7,7 @@ import ListRow from '../../components/lists/ListRow.js';
 import { useToday } from '../../context/TodayContext.js';
 import { formatReference, getNextActionText, hasNextAction } from '../../domain/claim.js';
 import { describeActionDate, describeFilingAge } from '../../domain/deadline.js';
-import { listMissingProof } from '../../domain/readiness.js';
+import { listMissingEvidence } from '../../domain/readiness.js';
 import { colors, spacing } from '../../theme/index.js';
 import { formatShortDate } from '../../utils/calendarDate.js';
 import { joinText } from '../../utils/text.js';
@@ -19,7 +19,7 @@ const MAX_CHIP_COUNT = 6;
 
 export const BlockedClaimRow = memo(function BlockedClaimRow({ claim }) {
   const title = joinText([claim.carrier, formatReference(claim)]);
-  const labels = listMissingProof(claim);
+  const labels = listMissingEvidence(claim);
   const hiddenCount = labels.length - MAX_CHIP_COUNT;
   const chipTexts =
     hiddenCount > 0 ? [...labels.slice(0, MAX_CHIP_COUNT), `${hiddenCount} more`] : labels;

@@ -9,22 +9,22 @@ import { buildNewClaimValues, validateClaimForm } from '../../domain/forms/claim
 import useEditor from '../shared/forms/useEditor.js';
 import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
 import ClaimFields from './ClaimFields.js';
-import DraftOffer from './DraftOffer.js';
+import UnsavedClaimPrompt from './UnsavedClaimPrompt.js';
 
-function NewClaimForm({ navigation, restoredDraft }) {
-  const { createClaim, scheduleDraftWrite, discardDraft } = useActions();
+function NewClaimForm({ navigation, restoredValues }) {
+  const { createClaim, scheduleUnsavedClaimWrite, discardUnsavedClaim } = useActions();
   const { reportFailure } = useToast();
   const settings = useSettings();
   const today = useToday();
   const [blankValues] = useState(() => buildNewClaimValues(settings, today));
 
   const { form, isSaving, submitForm } = useEditor({
-    defaultValues: { ...blankValues, ...restoredDraft },
-    hasUnsavedDefaults: restoredDraft !== null,
+    defaultValues: { ...blankValues, ...restoredValues },
+    hasUnsavedDefaults: restoredValues !== null,
     validateValues: validateClaimForm,
     // A storage failure must not keep the user on this screen.
     onDiscard: () =>
-      discardDraft().catch(() =>
+      discardUnsavedClaim().catch(() =>
         reportFailure('Couldn’t clear the unsaved claim. It may be offered again.'),
       ),
   });
@@ -34,9 +34,9 @@ function NewClaimForm({ navigation, restoredDraft }) {
     return form.subscribe({
       formState: { values: true },
       callback: ({ values }) =>
-        scheduleDraftWrite(shallow(values, blankValues) ? null : { ...values }),
+        scheduleUnsavedClaimWrite(shallow(values, blankValues) ? null : { ...values }),
     });
-  }, [form, isSaving, blankValues, scheduleDraftWrite]);
+  }, [form, isSaving, blankValues, scheduleUnsavedClaimWrite]);
 
   async function saveClaim(fields) {
     const claim = await createClaim(fields);
@@ -60,19 +60,22 @@ function NewClaimForm({ navigation, restoredDraft }) {
 
 /** Offers the unsaved claim first, if there is one, so that new typing cannot overwrite it. */
 export default function NewClaimScreen({ navigation }) {
-  const storedDraft = useInitialStoreValue((state) => state.draft);
-  const [choice, setChoice] = useState(storedDraft ? null : 'blank');
+  const unsavedClaim = useInitialStoreValue((state) => state.unsavedClaim);
+  const [choice, setChoice] = useState(unsavedClaim ? null : 'blank');
 
   if (choice === null) {
     return (
-      <DraftOffer
-        draft={storedDraft}
-        onContinue={() => setChoice('draft')}
+      <UnsavedClaimPrompt
+        unsavedClaim={unsavedClaim}
+        onContinue={() => setChoice('continue')}
         onDiscarded={() => setChoice('blank')}
       />
     );
   }
   return (
-    <NewClaimForm navigation={navigation} restoredDraft={choice === 'draft' ? storedDraft : null} />
+    <NewClaimForm
+      navigation={navigation}
+      restoredValues={choice === 'continue' ? unsavedClaim : null}
+    />
   );
 }

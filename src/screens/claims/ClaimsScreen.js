@@ -13,9 +13,9 @@ import ListControls from './ListControls.js';
 /** Ignores changes while another screen is in front, so that an edit there sorts nothing here. */
 function useFocusedValue(value) {
   const isFocused = useIsFocused();
-  const [heldValue, setHeldValue] = useState(value);
-  if (isFocused && value !== heldValue) setHeldValue(value);
-  return heldValue;
+  const [cachedValue, setCachedValue] = useState(value);
+  if (isFocused && value !== cachedValue) setCachedValue(value);
+  return cachedValue;
 }
 
 export default function ClaimsScreen({ navigation }) {

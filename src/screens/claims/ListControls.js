@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     borderRadius: radii.pill,
   },
-  activePill: { backgroundColor: colors.primaryWash, borderColor: colors.primary },
+  activePill: { backgroundColor: colors.primaryBackground, borderColor: colors.primary },
   count: { flexGrow: 1, textAlign: 'right' },
 });

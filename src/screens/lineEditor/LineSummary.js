@@ -83,9 +83,9 @@ const styles = StyleSheet.create({
   panel: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    backgroundColor: colors.primaryWash,
+    backgroundColor: colors.primaryBackground,
     borderWidth: 1,
-    borderColor: colors.primaryWashBorder,
+    borderColor: colors.primaryBorder,
     borderRadius: radii.card,
   },
   formula: { flexShrink: 1 },

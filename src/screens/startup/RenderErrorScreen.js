@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useDependencies } from '../../context/DependenciesContext.js';
-import FaultScreen from './FaultScreen.js';
+import ErrorScreen from './ErrorScreen.js';
 
 export default function RenderErrorScreen({ onReset }) {
   const { hideSplashScreen } = useDependencies();
@@ -11,7 +11,7 @@ export default function RenderErrorScreen({ onReset }) {
   }, [hideSplashScreen]);
 
   return (
-    <FaultScreen
+    <ErrorScreen
       title="Something went wrong"
       message="That screen couldn’t be shown. Your saved claims are safe."
       actionTitle="Back to Board"

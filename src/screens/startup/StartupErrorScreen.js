@@ -1,5 +1,5 @@
 import { useActions, useStoreValue } from '../../context/StoreContext.js';
-import FaultScreen from './FaultScreen.js';
+import ErrorScreen from './ErrorScreen.js';
 
 const PANEL_BY_ERROR_CODE = {
   newerVersion: {
@@ -25,7 +25,7 @@ export default function StartupErrorScreen() {
   const errorCode = useStoreValue((state) => state.startupErrorCode);
   const { loadStartupData } = useActions();
   return (
-    <FaultScreen
+    <ErrorScreen
       {...(PANEL_BY_ERROR_CODE[errorCode] ?? DEFAULT_PANEL)}
       actionTitle="Try Again"
       onAction={loadStartupData}

@@ -6,7 +6,7 @@ import AppText from '../../../components/display/AppText.js';
 import Icon from '../../../components/display/Icon.js';
 import FieldBox from '../../../components/fields/FieldBox.js';
 import FieldFrame from '../../../components/fields/FieldFrame.js';
-import { useRevealView } from '../../../components/layout/ScrollBody.js';
+import { useScrollIntoView } from '../../../components/layout/ScrollBody.js';
 import { useDependencies } from '../../../context/DependenciesContext.js';
 import { useToast } from '../../../context/ToastContext.js';
 import { useToday } from '../../../context/TodayContext.js';
@@ -21,11 +21,11 @@ export default function FormDateField({ form, name, label, isRequired, onChanged
   const { field, fieldState } = useController({ control: form.control, name });
   const [isOpen, setIsOpen] = useState(false);
   const frameRef = useRef(null);
-  const revealView = useRevealView();
+  const scrollIntoView = useScrollIntoView();
 
   // A failed save focuses the first invalid field; a date takes no keyboard focus, so it scrolls.
-  useImperativeHandle(field.ref, () => ({ focus: () => revealView(frameRef.current) }), [
-    revealView,
+  useImperativeHandle(field.ref, () => ({ focus: () => scrollIntoView(frameRef.current) }), [
+    scrollIntoView,
   ]);
 
   function openDialog() {

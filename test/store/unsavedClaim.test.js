@@ -1,4 +1,4 @@
-import { DRAFT_DEBOUNCE_MS } from '../../src/store/draftActions.js';
+import { UNSAVED_CLAIM_DEBOUNCE_MS } from '../../src/store/unsavedClaimActions.js';
 import { createFakeRepository } from '../fakes/fakeRepository.js';
 import { buildTestClaim, HEADER_FIELDS } from '../support/builders.js';
 import { startStore, writeClaims } from '../support/storage.js';
@@ -14,30 +14,30 @@ beforeEach(async () => {
   ({ actions } = await startStore(repository));
 });
 
-const waitForDebounce = () => jest.advanceTimersByTimeAsync(DRAFT_DEBOUNCE_MS);
+const waitForDebounce = () => jest.advanceTimersByTimeAsync(UNSAVED_CLAIM_DEBOUNCE_MS);
 
 test('successive changes cause one write, of the last values', async () => {
-  const writeDraft = jest.spyOn(repository, 'writeDraft');
-  actions.scheduleDraftWrite({ carrier: 'N' });
-  actions.scheduleDraftWrite({ carrier: 'No' });
+  const writeUnsavedClaim = jest.spyOn(repository, 'writeUnsavedClaim');
+  actions.scheduleUnsavedClaimWrite({ carrier: 'N' });
+  actions.scheduleUnsavedClaimWrite({ carrier: 'No' });
   await waitForDebounce();
-  expect(writeDraft.mock.calls).toEqual([[{ carrier: 'No' }]]);
+  expect(writeUnsavedClaim.mock.calls).toEqual([[{ carrier: 'No' }]]);
 });
 
 test.each([
   ['createClaim', HEADER_FIELDS],
-  ['discardDraft', undefined],
+  ['discardUnsavedClaim', undefined],
   ['deleteAllData', undefined],
 ])('%s cancels a pending write', async (name, argument) => {
-  actions.scheduleDraftWrite({ carrier: 'N' });
+  actions.scheduleUnsavedClaimWrite({ carrier: 'N' });
   await actions[name](argument);
   await waitForDebounce();
-  expect(await repository.readDraft()).toBeNull();
+  expect(await repository.readUnsavedClaim()).toBeNull();
 });
 
-test('duplicating another claim keeps the draft', async () => {
-  actions.scheduleDraftWrite({ carrier: 'N' });
+test('duplicating another claim keeps the unsaved claim', async () => {
+  actions.scheduleUnsavedClaimWrite({ carrier: 'N' });
   await waitForDebounce();
   await actions.duplicateClaim(claim.id);
-  expect(await repository.readDraft()).toEqual({ carrier: 'N' });
+  expect(await repository.readUnsavedClaim()).toEqual({ carrier: 'N' });
 });

@@ -10,14 +10,14 @@ import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
 
 const MAX_PREVIEW_LENGTH = 60;
 
-export default function DraftOffer({ draft, onContinue, onDiscarded }) {
-  const { discardDraft } = useActions();
+export default function UnsavedClaimPrompt({ unsavedClaim, onContinue, onDiscarded }) {
+  const { discardUnsavedClaim } = useActions();
   const { runAction, isBusy } = useGuardedAction();
   const summary = joinText(
     [
-      truncateText(draft.carrier, MAX_PREVIEW_LENGTH),
-      truncateText(formatReference(draft), MAX_PREVIEW_LENGTH),
-      `Delivered ${formatDate(draft.deliveryDate)}`,
+      truncateText(unsavedClaim.carrier, MAX_PREVIEW_LENGTH),
+      truncateText(formatReference(unsavedClaim), MAX_PREVIEW_LENGTH),
+      `Delivered ${formatDate(unsavedClaim.deliveryDate)}`,
     ],
     '\n',
   );
@@ -35,7 +35,7 @@ export default function DraftOffer({ draft, onContinue, onDiscarded }) {
             title="Discard and Start New"
             variant="dangerOutline"
             isBusy={isBusy}
-            onPress={() => runAction(() => discardDraft().then(onDiscarded))}
+            onPress={() => runAction(() => discardUnsavedClaim().then(onDiscarded))}
           />
         </MessagePanel>
       </ScrollBody>

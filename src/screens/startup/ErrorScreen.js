@@ -6,7 +6,7 @@ import ScrollBody from '../../components/layout/ScrollBody.js';
 import TopBar from '../../components/layout/TopBar.js';
 
 /** A full-screen error that renders outside the navigator. */
-export default function FaultScreen({ actionTitle, onAction, ...panelProps }) {
+export default function ErrorScreen({ actionTitle, onAction, ...panelProps }) {
   return (
     <ScreenFrame topBar={<TopBar isLarge title="Dockslip" leading={<AppLogo size={30} />} />}>
       <ScrollBody>

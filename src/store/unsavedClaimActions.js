@@ -1,0 +1,39 @@
+export const UNSAVED_CLAIM_DEBOUNCE_MS = 400;
+
+/** Persists the form values of an unsaved new claim, so that they survive the app being killed. */
+export function createUnsavedClaimActions({ store, repository, enqueueAction }) {
+  let pendingWrite = null;
+
+  function cancelUnsavedClaimWrite() {
+    clearTimeout(pendingWrite?.timer);
+    pendingWrite = null;
+  }
+
+  function writeUnsavedClaim(unsavedClaim) {
+    cancelUnsavedClaimWrite();
+    return enqueueAction(async () => {
+      await repository.writeUnsavedClaim(unsavedClaim);
+      store.setState({ unsavedClaim });
+    });
+  }
+
+  /** Never rejects: the form still holds the input, and the next keystroke retries the write. */
+  async function flushUnsavedClaimWrite() {
+    if (pendingWrite) await writeUnsavedClaim(pendingWrite.unsavedClaim).catch(() => {});
+  }
+
+  return {
+    cancelUnsavedClaimWrite,
+    flushUnsavedClaimWrite,
+    discardUnsavedClaim: () => writeUnsavedClaim(null),
+
+    /** A null `unsavedClaim` schedules the deletion of the stored one. */
+    scheduleUnsavedClaimWrite(unsavedClaim) {
+      cancelUnsavedClaimWrite();
+      pendingWrite = {
+        unsavedClaim,
+        timer: setTimeout(flushUnsavedClaimWrite, UNSAVED_CLAIM_DEBOUNCE_MS),
+      };
+    },
+  };
+}
