@@ -8,6 +8,7 @@ import { openDatabase } from './src/device/database.js';
 import DateDialog from './src/device/DateDialog.js';
 import { exportFiles } from './src/device/exportFiles.js';
 import { getDecimalSeparator } from './src/device/locale.js';
+import { logError } from './src/device/logError.js';
 import { onboardingFlag } from './src/device/onboardingFlag.js';
 import { shareText } from './src/device/shareText.js';
 
@@ -18,6 +19,7 @@ const dependencies = {
   generateId: randomUUID,
   getCurrentTime: () => new Date(),
   decimalSeparator: getDecimalSeparator(),
+  logError,
   onboardingFlag,
   copyText,
   shareText,

@@ -7,6 +7,7 @@ import { createSqliteRepository } from '../src/database/sqliteRepository.js';
 import { copyText } from '../src/device/clipboard.js';
 import { openDatabase } from '../src/device/database.js';
 import { getDecimalSeparator } from '../src/device/locale.js';
+import { logError } from '../src/device/logError.js';
 import { onboardingFlag } from '../src/device/onboardingFlag.js';
 import BrowserDateDialog from './BrowserDateDialog.js';
 import { exportFiles, shareText } from './browserSharing.js';
@@ -29,6 +30,7 @@ const dependencies = injectFaults(parameters, {
   generateId: randomUUID,
   getCurrentTime: () => new Date(),
   decimalSeparator: getDecimalSeparator(),
+  logError,
   onboardingFlag: isSample ? { isSet: async () => true } : onboardingFlag,
   copyText,
   shareText,

@@ -1,9 +1,11 @@
+import { StorageError } from '../src/utils/storageError.js';
+
 /**
  * Makes the dependency function named by `?fail=` reject, with `?code=` as its error code, and the
  * one named by `?stall=` never settle. This is how the error and loading states are previewed.
  */
 export function injectFaults(parameters, dependencies) {
-  const error = Object.assign(new Error(`Injected fault in ${parameters.get('fail')}`), {
+  const error = new StorageError(`Injected fault in ${parameters.get('fail')}`, {
     code: parameters.get('code'),
   });
 

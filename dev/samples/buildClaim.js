@@ -1,6 +1,8 @@
+import { addAdjustment } from '../../src/domain/adjustments.js';
 import { createClaim } from '../../src/domain/claim.js';
 import { addEvidenceItem, applyPhotoRequirement } from '../../src/domain/evidence.js';
 import { addLineItem } from '../../src/domain/lineItems.js';
+import { isClosed } from '../../src/domain/status.js';
 import { convertToLocalNoon } from '../../src/utils/calendarDate.js';
 
 const BLANK_HEADER = {
@@ -25,6 +27,7 @@ export function buildLine({ condition = 'damaged', count = 1, qtyShipped = count
     qtyRejected: isShort ? 0 : count,
     unitValueMinor: 1000,
     resolved: false,
+    includesShortage: false,
     ...fields,
   };
 }
@@ -34,12 +37,14 @@ export function buildLine({ condition = 'damaged', count = 1, qtyShipped = count
  * `missing` names the required evidence that is missing; all other required evidence is held.
  */
 export function buildClaim(
-  { lines = [], missing = [], customEvidence = [], ...fields },
+  { lines = [], adjustments = [], missing = [], customEvidence = [], ...fields },
   generateId,
 ) {
   const now = convertToLocalNoon(fields.deliveryDate).toISOString();
   let claim = { ...createClaim(BLANK_HEADER, { now, generateId }), ...fields };
+  if (isClosed(claim)) claim.closedAt ??= now;
   for (const line of lines) claim = addLineItem(claim, generateId(), buildLine(line));
+  for (const adjustment of adjustments) claim = addAdjustment(claim, generateId(), adjustment);
   for (const item of customEvidence) claim = addEvidenceItem(claim, generateId(), item);
 
   const evidenceItems = applyPhotoRequirement(claim).evidenceItems.map((item) =>

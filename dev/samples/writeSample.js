@@ -34,8 +34,9 @@ export async function writeSample(database, { claims, settings, entriesPerClaim 
   await runTransaction(database, async () => {
     await tables.writeRows(database, tables.SETTINGS, [{ ...settings, id: 1 }]);
     await tables.writeRows(database, tables.CLAIMS, claims);
-    await writeChildRows(tables.LINE_ITEMS, (claim) => claim.lineItems);
-    await writeChildRows(tables.EVIDENCE_ITEMS, (claim) => claim.evidenceItems);
+    for (const [arrayName, table] of Object.entries(tables.CHILD_TABLES)) {
+      await writeChildRows(table, (claim) => claim[arrayName]);
+    }
     await writeChildRows(tables.ACTIVITY_ENTRIES, (claim) => buildActivity(claim, entriesPerClaim));
   });
 }

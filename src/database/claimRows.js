@@ -1,6 +1,13 @@
-// Maps between a claim, with its nested arrays, and the rows of three tables.
+// Maps between a claim, with its nested arrays, and the rows of four tables.
 import { diffRecords } from '../utils/records.js';
-import { CLAIMS, EVIDENCE_ITEMS, LINE_ITEMS, writeRows } from './tables.js';
+import {
+  ADJUSTMENTS,
+  CHILD_TABLES,
+  CLAIMS,
+  EVIDENCE_ITEMS,
+  LINE_ITEMS,
+  writeRows,
+} from './tables.js';
 
 /** `selection` is the SQL that follows `FROM claims`, and `parameters` are its bound values. */
 export async function readClaimRows(database, selection, parameters) {
@@ -17,15 +24,20 @@ export async function readClaimRows(database, selection, parameters) {
     claim.archived = claim.archived === 1;
     claim.lineItems = [];
     claim.evidenceItems = [];
+    claim.adjustments = [];
     claimById.set(claim.id, claim);
   }
   for (const lineItem of await readChildRows(LINE_ITEMS)) {
     lineItem.resolved = lineItem.resolved === 1;
+    lineItem.includesShortage = lineItem.includesShortage === 1;
     claimById.get(lineItem.claimId).lineItems.push(lineItem);
   }
   for (const evidenceItem of await readChildRows(EVIDENCE_ITEMS)) {
     evidenceItem.required = evidenceItem.required === 1;
     claimById.get(evidenceItem.claimId).evidenceItems.push(evidenceItem);
+  }
+  for (const adjustment of await readChildRows(ADJUSTMENTS)) {
+    claimById.get(adjustment.claimId).adjustments.push(adjustment);
   }
   return claims;
 }
@@ -41,8 +53,8 @@ async function writeChildRows(database, table, previousRecords, records) {
 
 /** Writes the claim row, and only those child rows that differ from `previousClaim`. */
 export async function writeClaimRows(database, previousClaim, claim) {
-  const { lineItems = [], evidenceItems = [] } = previousClaim ?? {};
   await writeRows(database, CLAIMS, [claim]);
-  await writeChildRows(database, LINE_ITEMS, lineItems, claim.lineItems);
-  await writeChildRows(database, EVIDENCE_ITEMS, evidenceItems, claim.evidenceItems);
+  for (const [arrayName, table] of Object.entries(CHILD_TABLES)) {
+    await writeChildRows(database, table, previousClaim?.[arrayName] ?? [], claim[arrayName]);
+  }
 }

@@ -1,3 +1,4 @@
+import { StorageError } from '../utils/storageError.js';
 import { MIGRATIONS } from './migrations.js';
 
 /** Used instead of `withTransactionAsync`, which replaces the error if its ROLLBACK fails too. */
@@ -7,8 +8,10 @@ export async function runTransaction(database, task) {
     await task();
     await database.execAsync('COMMIT');
   } catch (error) {
-    // SQLite rolls back by itself after some errors; ROLLBACK then fails, which is harmless.
-    await database.execAsync('ROLLBACK').catch(() => {});
+    // SQLite rolls back by itself after some errors, and ROLLBACK then fails too.
+    await database.execAsync('ROLLBACK').catch((rollbackError) => {
+      error.rollbackError = rollbackError;
+    });
     throw error;
   }
 }
@@ -21,7 +24,7 @@ export async function prepareDatabase(database) {
   const { user_version: version } = await database.getFirstAsync('PRAGMA user_version');
   if (version > MIGRATIONS.length) {
     const message = `user_version ${version} exceeds the supported version ${MIGRATIONS.length}`;
-    throw Object.assign(new Error(message), { code: 'newerVersion' });
+    throw new StorageError(message, { code: 'newerVersion' });
   }
 
   await database.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
@@ -33,9 +36,32 @@ export async function prepareDatabase(database) {
   }
 }
 
-/** Sets `code` "corrupt" on SQLITE_CORRUPT and SQLITE_NOTADB, which differ only by message. */
-export function classifyError(error) {
-  const isCorrupt = /disk image is malformed|file is not a database/.test(error.message);
-  if (!isCorrupt) return error;
-  return Object.assign(new Error(error.message, { cause: error }), { code: 'corrupt' });
+// expo-sqlite reports SQLite's result codes only through the message.
+const PATTERN_BY_ERROR_CODE = {
+  corrupt: /disk image is malformed|file is not a database/,
+  diskFull: /disk is full/,
+};
+
+/** Rejects with a StorageError if `callDriver` fails. */
+async function convertDriverError(callDriver) {
+  try {
+    return await callDriver();
+  } catch (cause) {
+    const code = Object.keys(PATTERN_BY_ERROR_CODE).find((key) =>
+      PATTERN_BY_ERROR_CODE[key].test(cause.message),
+    );
+    throw new StorageError(cause.message, { code, cause });
+  }
+}
+
+/** Resolves to the connection of `openDatabase`, with methods that reject with a StorageError. */
+export async function openConnection(openDatabase) {
+  const database = await convertDriverError(openDatabase);
+  const wrapMethod = (name) => [
+    name,
+    (...args) => convertDriverError(() => database[name](...args)),
+  ];
+  return Object.fromEntries(
+    ['execAsync', 'runAsync', 'getAllAsync', 'getFirstAsync'].map(wrapMethod),
+  );
 }

@@ -73,4 +73,28 @@ export const MIGRATIONS = [
       values_json TEXT NOT NULL
     ) STRICT`,
   ],
+  [
+    "ALTER TABLE claims ADD COLUMN reference_number TEXT NOT NULL DEFAULT ''",
+    "ALTER TABLE claims ADD COLUMN origin TEXT NOT NULL DEFAULT ''",
+    'ALTER TABLE claims ADD COLUMN ship_date TEXT',
+    'ALTER TABLE claims ADD COLUMN discovered_date TEXT',
+    "ALTER TABLE claims ADD COLUMN weight TEXT NOT NULL DEFAULT ''",
+    "ALTER TABLE claims ADD COLUMN carrier_claim_number TEXT NOT NULL DEFAULT ''",
+    'ALTER TABLE claims ADD COLUMN amount_received_minor INTEGER',
+    'ALTER TABLE claims ADD COLUMN closed_at TEXT',
+    `UPDATE claims SET closed_at = coalesce(
+       (SELECT at FROM activity_entries WHERE claim_id = claims.id AND kind = 'status'
+        ORDER BY sequence DESC LIMIT 1),
+       updated_at)
+     WHERE status IN ('paid', 'denied', 'withdrawn')`,
+    'ALTER TABLE line_items ADD COLUMN includes_shortage INTEGER NOT NULL DEFAULT 0',
+    `CREATE TABLE adjustments (
+      claim_id TEXT NOT NULL REFERENCES claims (id) ON DELETE CASCADE,
+      id TEXT NOT NULL,
+      label TEXT NOT NULL,
+      amount_minor INTEGER NOT NULL,
+      sort_order INTEGER NOT NULL,
+      PRIMARY KEY (claim_id, id)
+    ) STRICT, WITHOUT ROWID`,
+  ],
 ];

@@ -1,6 +1,6 @@
 import { createSerialQueue } from '../utils/async.js';
 import { readClaimRows, writeClaimRows } from './claimRows.js';
-import { classifyError, prepareDatabase, runTransaction } from './connection.js';
+import { openConnection, prepareDatabase, runTransaction } from './connection.js';
 import {
   ACTIVITY_ENTRIES,
   buildPlaceholders,
@@ -12,12 +12,17 @@ import {
 const SINGLE_ROW_ID = 1;
 const DELETE_UNSAVED_CLAIM_SQL = 'DELETE FROM claim_draft';
 
+const ACTIVITY_ORDER_SQL = 'ORDER BY at DESC, sequence DESC';
+
+/** Restates `isActive` of the domain, so that start-up reads no other claim. */
 function buildActiveCondition(activeStatuses) {
-  return `(archived = 0 AND status IN ${buildPlaceholders(activeStatuses.length)})`;
+  const hasNextAction = '(next_action IS NOT NULL OR next_action_date IS NOT NULL)';
+  return `(archived = 0 AND (status IN ${buildPlaceholders(activeStatuses.length)}
+    OR (status = 'denied' AND ${hasNextAction})))`;
 }
 
 /**
- * Stores records and holds no claim rule. `openDatabase` resolves to an expo-sqlite connection and
+ * Stores records. `openDatabase` resolves to an expo-sqlite connection and
  * is called on first use. Every read and write shares one queue, because statements of overlapping
  * transactions would otherwise interleave on the single connection.
  */
@@ -28,21 +33,17 @@ export function createSqliteRepository(openDatabase) {
 
   function runQuery(task) {
     return enqueueTask(async () => {
-      try {
-        database ??= await openDatabase();
-        if (!isPrepared) await prepareDatabase(database);
-        isPrepared = true;
-        return await task();
-      } catch (error) {
-        throw classifyError(error);
-      }
+      database ??= await openConnection(openDatabase);
+      if (!isPrepared) await prepareDatabase(database);
+      isPrepared = true;
+      return task();
     });
   }
 
   const runWrite = (task) => runQuery(() => runTransaction(database, task));
 
   return {
-    /** Reads the unarchived claims that have one of `activeStatuses`. */
+    /** Reads the unarchived claims that have one of `activeStatuses`, or are denied and followed up. */
     readActiveClaims: (activeStatuses) =>
       runQuery(() =>
         readClaimRows(database, `WHERE ${buildActiveCondition(activeStatuses)}`, activeStatuses),
@@ -64,10 +65,23 @@ export function createSqliteRepository(openDatabase) {
         return (await database.getFirstAsync(sql, activeStatuses)) !== null;
       }),
 
-    /** `previousClaim` is the stored version, or null for a new claim. */
-    writeClaim: ({ previousClaim, claim, activityEntries, shouldDeleteUnsavedClaim = false }) =>
+    /**
+     * `previousClaim` is the stored version, or null for a new claim. The entry `removedEntryId` is
+     * deleted before `activityEntries` are written.
+     */
+    writeClaim: ({
+      previousClaim,
+      claim,
+      activityEntries,
+      removedEntryId,
+      shouldDeleteUnsavedClaim,
+    }) =>
       runWrite(async () => {
         await writeClaimRows(database, previousClaim, claim);
+        if (removedEntryId) {
+          const sql = 'DELETE FROM activity_entries WHERE claim_id = ? AND id = ?';
+          await database.runAsync(sql, [claim.id, removedEntryId]);
+        }
         await writeRows(database, ACTIVITY_ENTRIES, activityEntries);
         if (shouldDeleteUnsavedClaim) await database.runAsync(DELETE_UNSAVED_CLAIM_SQL);
       }),
@@ -79,13 +93,25 @@ export function createSqliteRepository(openDatabase) {
     readActivity: (claimId) =>
       runQuery(() =>
         database.getAllAsync(
-          `${ACTIVITY_ENTRIES.selectSql} WHERE claim_id = ? ORDER BY sequence DESC`,
+          `${ACTIVITY_ENTRIES.selectSql} WHERE claim_id = ? ${ACTIVITY_ORDER_SQL}`,
           [claimId],
         ),
       ),
 
-    writeActivity: (activityEntries) =>
-      runWrite(() => writeRows(database, ACTIVITY_ENTRIES, activityEntries)),
+    /** Each entry replaces its claim's newest entry if that one is of `replacedKind`. */
+    writeActivity: (activityEntries, replacedKind) =>
+      runWrite(async () => {
+        if (replacedKind) {
+          await database.runAsync(
+            `DELETE FROM activity_entries WHERE kind = ? AND sequence IN (
+               SELECT (SELECT sequence FROM activity_entries WHERE claim_id = claim_ids.value
+                       ${ACTIVITY_ORDER_SQL} LIMIT 1)
+               FROM json_each(?) AS claim_ids)`,
+            [replacedKind, JSON.stringify(activityEntries.map(({ claimId }) => claimId))],
+          );
+        }
+        await writeRows(database, ACTIVITY_ENTRIES, activityEntries);
+      }),
 
     /** Resolves to null until settings have been written. */
     readSettings: () =>

@@ -49,6 +49,14 @@ export const CLAIMS = defineTable({
     'createdAt',
     'updatedAt',
     'filedAt',
+    'referenceNumber',
+    'origin',
+    'shipDate',
+    'discoveredDate',
+    'weight',
+    'carrierClaimNumber',
+    'amountReceivedMinor',
+    'closedAt',
   ],
 });
 
@@ -67,6 +75,7 @@ export const LINE_ITEMS = defineTable({
     'unitValueMinor',
     'resolved',
     'sortOrder',
+    'includesShortage',
   ],
 });
 
@@ -75,6 +84,19 @@ export const EVIDENCE_ITEMS = defineTable({
   conflictKey: ['claim_id', 'id'],
   fieldNames: ['id', 'claimId', 'label', 'required', 'state', 'reference', 'sortOrder'],
 });
+
+export const ADJUSTMENTS = defineTable({
+  name: 'adjustments',
+  conflictKey: ['claim_id', 'id'],
+  fieldNames: ['id', 'claimId', 'label', 'amountMinor', 'sortOrder'],
+});
+
+/** The table of each array within a claim. */
+export const CHILD_TABLES = {
+  lineItems: LINE_ITEMS,
+  evidenceItems: EVIDENCE_ITEMS,
+  adjustments: ADJUSTMENTS,
+};
 
 export const ACTIVITY_ENTRIES = defineTable({
   name: 'activity_entries',

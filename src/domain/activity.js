@@ -1,62 +1,126 @@
-import { formatDate } from '../utils/calendarDate.js';
+import { convertToCalendarDate, formatDate } from '../utils/calendarDate.js';
 import { formatAmount } from '../utils/money.js';
 import { diffRecords, findChangedFields } from '../utils/records.js';
 import { joinText } from '../utils/text.js';
-import { getNextActionText, hasNextAction, HEADER_FIELD_LABELS } from './claim.js';
+import { getAdjustmentKindLabel } from './adjustments.js';
+import { getNextActionText, HEADER_FIELD_LABELS } from './claim.js';
 import { EVIDENCE_STATE_LABELS } from './evidence.js';
 import { getLineName } from './lineItems.js';
+import { hasNextAction } from './status.js';
 import { hasOverride } from './value.js';
 
-const EDITED_FIELD_LABELS = { ...HEADER_FIELD_LABELS, notes: 'notes' };
+export const ACTIVITY_KINDS = ['status', 'edit', 'packetCopied', 'exported', 'note'];
 
-export function createActivityEntry(claimId, { kind, detail }, { now, generateId }) {
-  return { id: generateId(), claimId, at: now, kind, detail };
+const EDITED_FIELD_LABELS = {
+  ...HEADER_FIELD_LABELS,
+  notes: 'notes',
+  carrierClaimNumber: 'carrier’s claim number',
+};
+
+/** An event without `at` happens now, and one without `id` is new. */
+export function createActivityEntry(claimId, event, { now, generateId }) {
+  const { id = generateId(), at = now, kind, detail } = event;
+  return { id, claimId, at, kind, detail };
 }
 
-function describeNextAction(claim) {
-  if (!hasNextAction(claim)) return 'Next action cleared';
+export function describeNextAction(claim) {
   const dateText = claim.nextActionDate && formatDate(claim.nextActionDate);
-  return `Next action: ${joinText([getNextActionText(claim), dateText], ', ')}`;
+  return joinText([getNextActionText(claim), dateText], ', ');
 }
 
-function describeOverride(claim) {
-  if (!hasOverride(claim)) return 'Estimate set back to the lines’ subtotal';
-  return `Estimate set by hand to ${formatAmount(claim.estimatedValueOverrideMinor)}`;
+function describeNextActionChange(previousClaim, claim) {
+  if (hasNextAction(claim)) return `Next action: ${describeNextAction(claim)}`;
+  return `Next action cleared (was ${describeNextAction(previousClaim)})`;
 }
 
-function describeFieldEdits(previousClaim, claim) {
+function describeOverride(claim, decimalSeparator) {
+  if (!hasOverride(claim)) return 'Estimate no longer set by hand';
+  return `Estimate set by hand to ${formatAmount(claim.estimatedValueOverrideMinor, decimalSeparator)}`;
+}
+
+/** Names the replaced value too, because nothing else keeps it. Either text may be null. */
+function describeValueChange(label, previousText, text) {
+  if (previousText === text) return null;
+  const description = text === null ? `${label} cleared` : `${label}: ${text}`;
+  return previousText === null ? description : `${description} (was ${previousText})`;
+}
+
+function describeOutcomeChanges(previousClaim, claim, { now, decimalSeparator }) {
+  const formatDay = (dateTime) => formatDate(convertToCalendarDate(dateTime));
+
+  function describeChange(label, name, formatValue) {
+    // The status entry's own time already records a date that is first set to now.
+    if (previousClaim[name] === null && claim[name] === now) return null;
+    const getText = (record) => (record[name] === null ? null : formatValue(record[name]));
+    return describeValueChange(label, getText(previousClaim), getText(claim));
+  }
+
+  return [
+    describeChange('Filing date', 'filedAt', formatDay),
+    describeChange('Closing date', 'closedAt', formatDay),
+    describeChange('Amount received', 'amountReceivedMinor', (amountMinor) =>
+      formatAmount(amountMinor, decimalSeparator),
+    ),
+  ];
+}
+
+function describeFieldEdits(previousClaim, claim, context) {
   const hasChanged = (...names) => findChangedFields(previousClaim, claim, names).length > 0;
   const editedNames = findChangedFields(previousClaim, claim, Object.keys(EDITED_FIELD_LABELS));
   const editedLabels = editedNames.map((name) => EDITED_FIELD_LABELS[name]);
   return [
     editedLabels.length > 0 && `Edited ${editedLabels.join(', ')}`,
-    hasChanged('nextAction', 'nextActionDate') && describeNextAction(claim),
-    hasChanged('estimatedValueOverrideMinor') && describeOverride(claim),
+    ...describeOutcomeChanges(previousClaim, claim, context),
+    hasChanged('nextAction', 'nextActionDate') && describeNextActionChange(previousClaim, claim),
+    hasChanged('estimatedValueOverrideMinor') && describeOverride(claim, context.decimalSeparator),
     hasChanged('archived') && (claim.archived ? 'Archived' : 'Unarchived'),
-  ].filter(Boolean);
-}
-
-function describeLineUpdate({ previous, current }) {
-  if (previous.resolved === current.resolved) return `Line edited: ${getLineName(current)}`;
-  return `Line ${current.resolved ? 'resolved' : 'reopened'}: ${getLineName(current)}`;
-}
-
-function describeEvidenceUpdate({ previous, current }) {
-  if (previous.state === current.state) return `Evidence edited: ${current.label}`;
-  return `${current.label}: ${EVIDENCE_STATE_LABELS[current.state]}`;
-}
-
-/** Returns one activity detail per user edit between two versions of a claim, status excluded. */
-export function describeEdits(previousClaim, claim) {
-  const lines = diffRecords(previousClaim.lineItems, claim.lineItems);
-  const evidence = diffRecords(previousClaim.evidenceItems, claim.evidenceItems);
-  return [
-    ...describeFieldEdits(previousClaim, claim),
-    ...lines.added.map((lineItem) => `Line added: ${getLineName(lineItem)}`),
-    ...lines.updated.map(describeLineUpdate),
-    ...lines.removed.map((lineItem) => `Line deleted: ${getLineName(lineItem)}`),
-    ...evidence.added.map(({ label }) => `Evidence added: ${label}`),
-    ...evidence.updated.map(describeEvidenceUpdate),
-    ...evidence.removed.map(({ label }) => `Evidence removed: ${label}`),
   ];
+}
+
+function hasChangeBesides(fieldName, { previous, current }) {
+  return findChangedFields(previous, current).some((name) => name !== fieldName);
+}
+
+function describeLineUpdate(pair) {
+  const { previous, current } = pair;
+  const name = getLineName(current);
+  return [
+    hasChangeBesides('resolved', pair) && `Line edited: ${name}`,
+    previous.resolved !== current.resolved &&
+      `Line ${current.resolved ? 'resolved' : 'reopened'}: ${name}`,
+  ];
+}
+
+function describeEvidenceUpdate(pair) {
+  const { previous, current } = pair;
+  const previousName = previous.label === current.label ? '' : ` (was ${previous.label})`;
+  return [
+    hasChangeBesides('state', pair) && `Evidence edited: ${current.label}${previousName}`,
+    previous.state !== current.state && `${current.label}: ${EVIDENCE_STATE_LABELS[current.state]}`,
+  ];
+}
+
+/** Returns the activity details of the edits between two versions of a claim, status excluded. */
+export function describeEdits(previousClaim, claim, context) {
+  const lines = diffRecords(previousClaim.lineItems, claim.lineItems);
+  const adjustments = diffRecords(previousClaim.adjustments, claim.adjustments);
+  const evidence = diffRecords(previousClaim.evidenceItems, claim.evidenceItems);
+
+  function describeAdjustment(verb, adjustment) {
+    const amountText = formatAmount(Math.abs(adjustment.amountMinor), context.decimalSeparator);
+    return `${getAdjustmentKindLabel(adjustment)} ${verb}: ${adjustment.label}, ${amountText}`;
+  }
+
+  return [
+    ...describeFieldEdits(previousClaim, claim, context),
+    ...lines.added.map((lineItem) => `Line added: ${getLineName(lineItem)}`),
+    ...lines.updated.flatMap(describeLineUpdate),
+    ...lines.removed.map((lineItem) => `Line deleted: ${getLineName(lineItem)}`),
+    ...adjustments.added.map((adjustment) => describeAdjustment('added', adjustment)),
+    ...adjustments.updated.map(({ current }) => describeAdjustment('edited', current)),
+    ...adjustments.removed.map((adjustment) => describeAdjustment('deleted', adjustment)),
+    ...evidence.added.map(({ label }) => `Evidence added: ${label}`),
+    ...evidence.updated.flatMap(describeEvidenceUpdate),
+    ...evidence.removed.map(({ label }) => `Evidence removed: ${label}`),
+  ].filter(Boolean);
 }

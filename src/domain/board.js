@@ -1,10 +1,9 @@
 import { compareText } from '../utils/text.js';
-import { hasNextAction } from './claim.js';
 import { getDeadline } from './deadline.js';
 import { isBlockingEvidence } from './evidence.js';
 import { sortInBoardOrder } from './ordering.js';
 import { isReady } from './readiness.js';
-import { hasRunningDeadline, isActive, isOpen } from './status.js';
+import { hasNextAction, hasRunningDeadline, isActive, isOpen } from './status.js';
 import { calculateEstimatedValue, getUnresolvedLines } from './value.js';
 
 const UNDATED_SORT_KEY = '9999-12-31';

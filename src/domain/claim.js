@@ -1,9 +1,9 @@
-import { pickFields } from '../utils/records.js';
+import { diffRecords, findChangedFields, pickFields } from '../utils/records.js';
 import { createDefaultEvidence, createEvidenceItem } from './evidence.js';
 import { CONDITION_LABELS } from './lineItems.js';
 import { isReady } from './readiness.js';
 import { RuleError } from './ruleError.js';
-import { PREPARING_STATUSES } from './status.js';
+import { canFollowUp, isClosed, isPreparing } from './status.js';
 
 export const CLAIM_TYPE_LABELS = { ...CONDITION_LABELS, disputed: 'Disputed' };
 
@@ -19,13 +19,23 @@ export const HEADER_FIELD_LABELS = {
   receiver: 'receiver',
   location: 'location',
   carrierContact: 'carrier contact',
+  referenceNumber: 'your reference',
+  origin: 'shipped from',
+  shipDate: 'ship date',
+  discoveredDate: 'discovered on',
+  weight: 'weight',
 };
 
-/** `fields` holds the header fields, and optionally the next action and the notes. */
+/** `fields` holds the header fields; those that are set before it is spread are optional. */
 export function createClaim(fields, { now, generateId }) {
   const id = generateId();
   return {
     id,
+    referenceNumber: '',
+    origin: '',
+    shipDate: null,
+    discoveredDate: null,
+    weight: '',
     nextAction: null,
     nextActionDate: null,
     notes: '',
@@ -36,7 +46,11 @@ export function createClaim(fields, { now, generateId }) {
     createdAt: now,
     updatedAt: now,
     filedAt: null,
+    closedAt: null,
+    carrierClaimNumber: '',
+    amountReceivedMinor: null,
     lineItems: [],
+    adjustments: [],
     evidenceItems: createDefaultEvidence(id, generateId),
   };
 }
@@ -52,21 +66,51 @@ export function duplicateClaim(claim, { now, generateId }) {
   };
 }
 
-export function setClaimStatus(claim, status, now) {
-  if (status === claim.status) return claim;
+function changeStatus(claim, status, now) {
   if (status === 'ready' && !isReady(claim)) throw new RuleError('notReady', { claimId: claim.id });
-  if (status === 'filed') return { ...claim, status, filedAt: now };
-  return { ...claim, status, filedAt: PREPARING_STATUSES.includes(status) ? null : claim.filedAt };
+  return {
+    ...claim,
+    status,
+    filedAt: claim.filedAt ?? (status === 'filed' ? now : null),
+    closedAt: now,
+    ...(!canFollowUp({ status }) && { nextAction: null, nextActionDate: null }),
+  };
+}
+
+/**
+ * `fields` holds the values of the status form, which replace the default dates. The result has a
+ * filing date, a closing date and an amount received only if `status` allows each.
+ */
+export function setClaimStatus(claim, status, now, fields = {}) {
+  const result = {
+    ...(status === claim.status ? claim : changeStatus(claim, status, now)),
+    ...fields,
+  };
+  if (isPreparing(result)) result.filedAt = null;
+  if (!isClosed(result)) result.closedAt = null;
+  if (status !== 'paid') result.amountReceivedMinor = null;
+  return result;
+}
+
+/** Returns the names of the changed fields, without the child arrays and `updatedAt`. */
+export function findChangedClaimFields(previousClaim, claim) {
+  return findChangedFields(previousClaim, claim).filter(
+    (name) => name !== 'updatedAt' && !Array.isArray(claim[name]),
+  );
+}
+
+export function hasClaimChanged(previousClaim, claim) {
+  const hasChildChanged = (name) =>
+    Object.values(diffRecords(previousClaim[name], claim[name])).some(({ length }) => length > 0);
+  return findChangedFields(previousClaim, claim).some((name) =>
+    Array.isArray(claim[name]) ? hasChildChanged(name) : name !== 'updatedAt',
+  );
 }
 
 /** Returns "PRO 0482-771936", the BOL if there is no PRO, or "" for a form with neither. */
 export function formatReference({ proNumber, bolNumber }) {
   if (proNumber) return `PRO ${proNumber}`;
   return bolNumber ? `BOL ${bolNumber}` : '';
-}
-
-export function hasNextAction(claim) {
-  return Boolean(claim.nextAction || claim.nextActionDate);
 }
 
 export function getNextActionText(claim) {

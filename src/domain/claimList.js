@@ -1,5 +1,5 @@
 import { MAX_SINGLE_LINE_LENGTH } from './limits.js';
-import { searchClaims } from './search.js';
+import { buildSearchIndex, searchClaims } from './search.js';
 import { STATUS_LABELS } from './status.js';
 
 export const FILTER_LABELS = { all: 'All statuses', ...STATUS_LABELS, archived: 'Archived' };
@@ -22,4 +22,8 @@ export function selectListedClaims(searchIndex, { query, filterKey }) {
     (claim) =>
       (includesArchived || !claim.archived) && (filterKey === 'all' || claim.status === filterKey),
   );
+}
+
+export function isClaimListed(claim, listOptions) {
+  return selectListedClaims(buildSearchIndex([claim]), listOptions).length > 0;
 }

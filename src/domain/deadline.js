@@ -2,9 +2,10 @@ import {
   addCalendarDays,
   convertToCalendarDate,
   countCalendarDays,
+  formatDate,
 } from '../utils/calendarDate.js';
 import { formatCount } from '../utils/quantity.js';
-import { isPreparing } from './status.js';
+import { canFollowUp, isPreparing } from './status.js';
 
 export function calculateDueDate(deliveryDate, windowDays) {
   return addCalendarDays(deliveryDate, windowDays);
@@ -34,16 +35,27 @@ export function formatCountdown({ risk, daysLeft }) {
   return `${formatCount(Math.abs(daysLeft), 'day')} ${daysLeft < 0 ? 'overdue' : 'left'}`;
 }
 
-/** Returns `{ text, isLate }` for a next action date, which may be null. */
-export function describeActionDate(nextActionDate, today) {
-  if (!nextActionDate) return { text: 'No date', isLate: false };
+/** Returns `{ text, isLate }` for the claim's next action, which may have no date. */
+export function describeActionDate(claim, today) {
+  if (!claim.nextActionDate) return { text: 'No date', isLate: false };
+  if (!canFollowUp(claim)) return { text: formatDate(claim.nextActionDate), isLate: false };
 
-  const daysLeft = calculateDaysLeft(nextActionDate, today);
+  const daysLeft = calculateDaysLeft(claim.nextActionDate, today);
   if (daysLeft < 0) return { text: `${formatCount(-daysLeft, 'day')} late`, isLate: true };
   return { text: ['Today', 'Tomorrow'][daysLeft] ?? `In ${daysLeft} days`, isLate: false };
 }
 
+/** Returns "today" or "34 days ago" for an ISO datetime. */
+export function describeAge(dateTime, today) {
+  const dayCount = countCalendarDays(convertToCalendarDate(dateTime), today);
+  return dayCount > 0 ? `${formatCount(dayCount, 'day')} ago` : 'today';
+}
+
 export function describeFilingAge(filedAt, today) {
-  const dayCount = countCalendarDays(convertToCalendarDate(filedAt), today);
-  return dayCount > 0 ? `Filed ${formatCount(dayCount, 'day')} ago` : 'Filed today';
+  return filedAt ? `Filed ${describeAge(filedAt, today)}` : 'No filing date';
+}
+
+/** Returns the days by which the filing date is after the due date, or 0 if it is not or is unknown. */
+export function countDaysFiledLate({ filedAt, dueDate }) {
+  return filedAt ? Math.max(0, countCalendarDays(dueDate, convertToCalendarDate(filedAt))) : 0;
 }

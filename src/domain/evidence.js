@@ -1,4 +1,4 @@
-import { findRecord, removeRecord } from '../utils/records.js';
+import { removeRecord } from '../utils/records.js';
 import { normalizeText } from '../utils/text.js';
 import { getChildRecord, getNextSortOrder, putChildRecord } from './childRecords.js';
 import { MAX_EVIDENCE_ITEM_COUNT } from './limits.js';
@@ -55,10 +55,10 @@ export function groupEvidenceLabels(claim) {
   return groups;
 }
 
-/** Photos are required while the claim's type, or the condition of any line, is damaged. */
-export function applyPhotoRequirement(claim) {
-  const required =
-    claim.type === 'damaged' || claim.lineItems.some(({ condition }) => condition === 'damaged');
+/** Photos are required while the type of `sourceClaim`, or the condition of any line, is damaged. */
+export function applyPhotoRequirement(claim, sourceClaim = claim) {
+  const { type, lineItems } = sourceClaim;
+  const required = type === 'damaged' || lineItems.some(({ condition }) => condition === 'damaged');
   const photosItem = claim.evidenceItems.find(({ label }) => label === PHOTOS_LABEL);
   if (photosItem.required === required) return claim;
   return {
@@ -67,7 +67,7 @@ export function applyPhotoRequirement(claim) {
   };
 }
 
-function putEvidenceItem(claim, evidenceItem) {
+export function putEvidenceItem(claim, evidenceItem) {
   const otherItems = removeRecord(claim.evidenceItems, evidenceItem.id);
   if (otherItems.length >= MAX_EVIDENCE_ITEM_COUNT) {
     throw new RuleError('evidenceItemLimit', { evidenceItemCount: otherItems.length + 1 });
@@ -103,9 +103,4 @@ export function removeEvidenceItem(claim, evidenceItemId) {
     throw new RuleError('defaultEvidence', { evidenceItemId });
   }
   return { ...claim, evidenceItems: removeRecord(claim.evidenceItems, evidenceItemId) };
-}
-
-export function restoreEvidenceItem(claim, evidenceItem) {
-  const isPresent = findRecord(claim.evidenceItems, evidenceItem.id);
-  return isPresent ? claim : putEvidenceItem(claim, evidenceItem);
 }

@@ -1,5 +1,6 @@
 export const MAX_UNIT_VALUE_MINOR = 10_000_000_00;
 export const MAX_LINE_ITEM_COUNT = 200;
 export const MAX_EVIDENCE_ITEM_COUNT = 50;
+export const MAX_ADJUSTMENT_COUNT = 20;
 export const MAX_SINGLE_LINE_LENGTH = 200;
 export const MAX_MULTILINE_LENGTH = 10_000;

@@ -1,5 +1,5 @@
 import { MAX_AMOUNT_MINOR } from '../utils/money.js';
-import { findRecord, removeRecord } from '../utils/records.js';
+import { removeRecord } from '../utils/records.js';
 import { normalizeIdentifier, normalizeText } from '../utils/text.js';
 import { getChildRecord, getNextSortOrder, putChildRecord } from './childRecords.js';
 import { MAX_LINE_ITEM_COUNT } from './limits.js';
@@ -12,12 +12,17 @@ export function getLineName(lineItem) {
   return lineItem.description || `SKU ${lineItem.sku}`;
 }
 
+/** Returns "Damaged", or "Damaged + short" for a line that also counts its missing units. */
+export function getConditionLabel({ condition, includesShortage }) {
+  return CONDITION_LABELS[condition] + (includesShortage ? ' + short' : '');
+}
+
 /** Resolved lines count too, so that reopening one cannot exceed the limit. */
 export function isLineTotalOverLimit(lineItems) {
   return sumLineValues(lineItems) > MAX_AMOUNT_MINOR;
 }
 
-function putLineItem(claim, lineItem) {
+export function putLineItem(claim, lineItem) {
   const lineItems = putChildRecord(claim.lineItems, lineItem);
   if (lineItems.length > MAX_LINE_ITEM_COUNT) {
     throw new RuleError('lineItemLimit', { lineItemCount: lineItems.length });
@@ -30,7 +35,13 @@ function putLineItem(claim, lineItem) {
 
 export function addLineItem(claim, lineItemId, fields) {
   const sortOrder = getNextSortOrder(claim.lineItems);
-  return putLineItem(claim, { ...fields, id: lineItemId, claimId: claim.id, sortOrder });
+  return putLineItem(claim, {
+    includesShortage: false,
+    ...fields,
+    id: lineItemId,
+    claimId: claim.id,
+    sortOrder,
+  });
 }
 
 export function updateLineItem(claim, lineItemId, fields) {
@@ -39,10 +50,6 @@ export function updateLineItem(claim, lineItemId, fields) {
 
 export function removeLineItem(claim, lineItemId) {
   return { ...claim, lineItems: removeRecord(claim.lineItems, lineItemId) };
-}
-
-export function restoreLineItem(claim, lineItem) {
-  return findRecord(claim.lineItems, lineItem.id) ? claim : putLineItem(claim, lineItem);
 }
 
 function isSameProduct(left, right) {

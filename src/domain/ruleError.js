@@ -1,12 +1,12 @@
-import { formatAmount, MAX_AMOUNT_MINOR } from '../utils/money.js';
-import { MAX_EVIDENCE_ITEM_COUNT, MAX_LINE_ITEM_COUNT } from './limits.js';
+import { MAX_ADJUSTMENT_COUNT, MAX_EVIDENCE_ITEM_COUNT, MAX_LINE_ITEM_COUNT } from './limits.js';
 
 export const RULE_MESSAGES = {
   claimNotFound: 'That claim has been deleted.',
   itemNotFound: 'That item has been removed.',
   notReady: 'This claim is not ready yet. Add what is missing first.',
   lineItemLimit: `A claim holds up to ${MAX_LINE_ITEM_COUNT} lines. Put the rest on another claim.`,
-  lineTotalLimit: `A claim’s lines can add up to ${formatAmount(MAX_AMOUNT_MINOR)} at most.`,
+  lineTotalLimit: 'A claim’s lines can add up to one billion at most.',
+  adjustmentLimit: `A claim holds up to ${MAX_ADJUSTMENT_COUNT} charges and credits. Combine some of them.`,
   evidenceItemLimit: `A claim holds up to ${MAX_EVIDENCE_ITEM_COUNT} evidence items. Remove one first.`,
   duplicateEvidence: 'That item is already on the checklist.',
   defaultEvidence: 'Standard items stay on the checklist. Mark it not applicable instead.',

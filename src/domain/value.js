@@ -1,7 +1,20 @@
+export function countMissingUnits(lineItem) {
+  return lineItem.qtyShipped - lineItem.qtyReceived;
+}
+
 export function countAffectedUnits(lineItem) {
-  return lineItem.condition === 'short'
-    ? lineItem.qtyShipped - lineItem.qtyReceived
-    : lineItem.qtyRejected;
+  if (lineItem.condition === 'short') return countMissingUnits(lineItem);
+  return lineItem.qtyRejected + (lineItem.includesShortage ? countMissingUnits(lineItem) : 0);
+}
+
+/** Splits `countAffectedUnits(lineItem)` into one `{ condition, unitCount }` per condition. */
+export function listCountedUnits(lineItem) {
+  const { condition, includesShortage, qtyRejected } = lineItem;
+  if (!includesShortage) return [{ condition, unitCount: countAffectedUnits(lineItem) }];
+  return [
+    { condition, unitCount: qtyRejected },
+    { condition: 'short', unitCount: countMissingUnits(lineItem) },
+  ];
 }
 
 export function calculateLineValue(lineItem) {
@@ -20,10 +33,23 @@ export function calculateSubtotal(claim) {
   return sumLineValues(getUnresolvedLines(claim));
 }
 
+export function sumAdjustments(claim) {
+  return claim.adjustments.reduce((total, { amountMinor }) => total + amountMinor, 0);
+}
+
+export function hasExcessCredit(claim) {
+  return calculateSubtotal(claim) + sumAdjustments(claim) < 0;
+}
+
+/** The estimate without an override: the unresolved lines plus the adjustments, at least 0. */
+export function calculateItemizedValue(claim) {
+  return Math.max(0, calculateSubtotal(claim) + sumAdjustments(claim));
+}
+
 export function hasOverride(claim) {
   return typeof claim.estimatedValueOverrideMinor === 'number';
 }
 
 export function calculateEstimatedValue(claim) {
-  return claim.estimatedValueOverrideMinor ?? calculateSubtotal(claim);
+  return claim.estimatedValueOverrideMinor ?? calculateItemizedValue(claim);
 }

@@ -1,20 +1,32 @@
 import { createActivityEntry } from '../domain/activity.js';
+import * as adjustments from '../domain/adjustments.js';
 import { createClaim, duplicateClaim, setClaimStatus } from '../domain/claim.js';
+import { isClaimListed } from '../domain/claimList.js';
 import * as evidence from '../domain/evidence.js';
 import * as lineItems from '../domain/lineItems.js';
 import { reconcileClaim } from '../domain/reconcile.js';
+import { revertChange } from '../domain/revert.js';
 import { RuleError } from '../domain/ruleError.js';
 import { buildClaimPatch, buildRemovalPatch, combineClaims, selectClaim } from './state.js';
+
+const assignFields = (claim, fields) => ({ ...claim, ...fields });
 
 /**
  * Each action waits in the queue, applies a domain function to the latest version of the claim, and
  * changes the state only after the commit. If it rejects, nothing has changed.
+ *
+ * An action resolves to the claim. One that can be undone resolves to the change, a
+ * `{ previousClaim, claim }` that `undoChange` takes.
  */
 export function createClaimActions(services) {
-  const { store, repository, enqueueAction, generateId, getCurrentTime, cancelUnsavedClaimWrite } =
+  const { store, repository, enqueueAction, generateId, getCurrentTime, decimalSeparator } =
     services;
 
-  const createChangeContext = () => ({ now: getCurrentTime().toISOString(), generateId });
+  const createContext = () => ({
+    now: getCurrentTime().toISOString(),
+    generateId,
+    decimalSeparator,
+  });
 
   function getClaim(claimId) {
     const claim = selectClaim(store.getState(), claimId);
@@ -22,53 +34,73 @@ export function createClaimActions(services) {
     return claim;
   }
 
-  async function commitClaim(previousClaim, changedClaim, { context, shouldDeleteUnsavedClaim }) {
-    const { claim, activityEntries } = reconcileClaim(previousClaim, changedClaim, context);
-    if (activityEntries.length === 0) return claim;
-
-    await repository.writeClaim({
-      previousClaim,
-      claim,
-      activityEntries,
-      shouldDeleteUnsavedClaim,
+  function insertClaim(buildClaim, shouldDeleteUnsavedClaim) {
+    return enqueueAction(async () => {
+      const context = createContext();
+      const { claim, activityEntries } = reconcileClaim(null, buildClaim(context), context);
+      await repository.writeClaim({
+        previousClaim: null,
+        claim,
+        activityEntries,
+        shouldDeleteUnsavedClaim,
+      });
+      store.setState((state) => ({
+        ...buildClaimPatch(state, null, claim),
+        ...(shouldDeleteUnsavedClaim && { unsavedClaim: null }),
+        ...(!isClaimListed(claim, state.listOptions) && {
+          listOptions: { ...state.listOptions, query: '', filterKey: 'all' },
+        }),
+      }));
+      return claim;
     });
-    store.setState((state) => ({
-      ...buildClaimPatch(state, previousClaim, claim),
-      ...(shouldDeleteUnsavedClaim && { unsavedClaim: null }),
-    }));
-    return claim;
   }
 
-  function changeClaim(claimId, applyChange) {
-    return enqueueAction(() => {
-      const context = createChangeContext();
-      const claim = getClaim(claimId);
-      return commitClaim(claim, applyChange(claim, context), { context });
+  /**
+   * Resolves to the change. `note`, a `{ detail, at, id }`, is written to the log in the same
+   * transaction, and the entry `removedEntryId` is deleted. Either one also sets `updatedAt`.
+   */
+  function changeClaim(claimId, applyChange, { note, removedEntryId } = {}) {
+    return enqueueAction(async () => {
+      const context = createContext();
+      const previousClaim = getClaim(claimId);
+      const result = reconcileClaim(previousClaim, applyChange(previousClaim, context), context);
+      if (result.claim === previousClaim && !note && !removedEntryId) {
+        return { previousClaim, claim: previousClaim };
+      }
+
+      const claim = { ...result.claim, updatedAt: context.now };
+      const noteEntries = note
+        ? [createActivityEntry(claimId, { ...note, kind: 'note' }, context)]
+        : [];
+      const activityEntries = [...result.activityEntries, ...noteEntries];
+      await repository.writeClaim({ previousClaim, claim, activityEntries, removedEntryId });
+      store.setState((state) => buildClaimPatch(state, previousClaim, claim));
+      return { previousClaim, claim };
     });
   }
 
   /** Turns a domain function `(claim, ...args)` into an action `(claimId, ...args)`. */
-  function createChangeAction(applyChange) {
+  function createUndoableAction(applyChange) {
     return (claimId, ...args) => changeClaim(claimId, (claim) => applyChange(claim, ...args));
+  }
+
+  function createEditAction(applyChange) {
+    const runAction = createUndoableAction(applyChange);
+    return async (...args) => (await runAction(...args)).claim;
+  }
+
+  function createAddAction(addRecord) {
+    return createEditAction((claim, fields) => addRecord(claim, generateId(), fields));
   }
 
   return {
     createClaim(fields) {
-      cancelUnsavedClaimWrite();
-      return enqueueAction(() => {
-        const context = createChangeContext();
-        return commitClaim(null, createClaim(fields, context), {
-          context,
-          shouldDeleteUnsavedClaim: true,
-        });
-      });
+      services.cancelUnsavedClaimWrite();
+      return insertClaim((context) => createClaim(fields, context), true);
     },
 
     duplicateClaim: (claimId) =>
-      enqueueAction(() => {
-        const context = createChangeContext();
-        return commitClaim(null, duplicateClaim(getClaim(claimId), context), { context });
-      }),
+      insertClaim((context) => duplicateClaim(getClaim(claimId), context), false),
 
     deleteClaim: (claimId) =>
       enqueueAction(async () => {
@@ -78,36 +110,63 @@ export function createClaimActions(services) {
       }),
 
     /** `fields` may hold header and follow-up fields, the estimate override and `archived`. */
-    updateClaim: createChangeAction((claim, fields) => ({ ...claim, ...fields })),
-    setStatus: (claimId, status) =>
-      changeClaim(claimId, (claim, { now }) => setClaimStatus(claim, status, now)),
+    updateClaim: createEditAction(assignFields),
 
-    addLineItem: createChangeAction((claim, fields) =>
-      lineItems.addLineItem(claim, generateId(), fields),
-    ),
-    updateLineItem: createChangeAction(lineItems.updateLineItem),
-    removeLineItem: createChangeAction(lineItems.removeLineItem),
-    restoreLineItem: createChangeAction(lineItems.restoreLineItem),
+    /** `fields` and `note` come from the status form. */
+    setStatus: (claimId, status, { fields, note } = {}) =>
+      changeClaim(claimId, (claim, { now }) => setClaimStatus(claim, status, now, fields), {
+        note,
+      }),
 
-    addEvidenceItem: createChangeAction((claim, fields) =>
-      evidence.addEvidenceItem(claim, generateId(), fields),
-    ),
-    updateEvidenceItem: createChangeAction(evidence.updateEvidenceItem),
-    toggleEvidenceItem: createChangeAction(evidence.toggleEvidenceItem),
-    removeEvidenceItem: createChangeAction(evidence.removeEvidenceItem),
-    restoreEvidenceItem: createChangeAction(evidence.restoreEvidenceItem),
+    undoChange: (change) => changeClaim(change.claim.id, (claim) => revertChange(claim, change)),
+
+    addLineItem: createAddAction(lineItems.addLineItem),
+    updateLineItem: createEditAction(lineItems.updateLineItem),
+    removeLineItem: createUndoableAction(lineItems.removeLineItem),
+
+    /** Writes a line, which is new without `lineItemId`, in place of the lines `removedIds`. */
+    replaceLineItems: createUndoableAction((claim, { lineItemId, fields, removedIds }) => {
+      const remainder = removedIds.reduce(lineItems.removeLineItem, claim);
+      return lineItemId
+        ? lineItems.updateLineItem(remainder, lineItemId, fields)
+        : lineItems.addLineItem(remainder, generateId(), fields);
+    }),
+
+    addAdjustment: createAddAction(adjustments.addAdjustment),
+    updateAdjustment: createEditAction(adjustments.updateAdjustment),
+    removeAdjustment: createUndoableAction(adjustments.removeAdjustment),
+
+    addEvidenceItem: createAddAction(evidence.addEvidenceItem),
+    updateEvidenceItem: createEditAction(evidence.updateEvidenceItem),
+    toggleEvidenceItem: createEditAction(evidence.toggleEvidenceItem),
+    removeEvidenceItem: createUndoableAction(evidence.removeEvidenceItem),
 
     readActivity: (claimId) => repository.readActivity(claimId),
 
-    /** Logs `event`, a `{ kind, detail }`, on each of `claimIds` that still exists. */
+    /** Writes `note`, which replaces the entry with its `id`, and the next action in `fields`. */
+    logUpdate: (claimId, { note, fields }) =>
+      changeClaim(claimId, (claim) => assignFields(claim, fields), {
+        note,
+        removedEntryId: note?.id,
+      }),
+
+    removeNote: ({ claimId, id }) => changeClaim(claimId, (claim) => claim, { removedEntryId: id }),
+
+    /**
+     * Logs `event`, a `{ kind, detail }`, on each of `claimIds` that still exists. An export replaces
+     * a claim's previous export entry if that is its newest.
+     */
     logActivity: (claimIds, event) =>
       enqueueAction(async () => {
-        const context = createChangeContext();
+        const context = createContext();
         const targetIds = new Set(claimIds);
         const activityEntries = combineClaims(store.getState())
           .filter(({ id }) => targetIds.has(id))
           .map(({ id }) => createActivityEntry(id, event, context));
-        await repository.writeActivity(activityEntries);
+        await repository.writeActivity(
+          activityEntries,
+          event.kind === 'exported' ? event.kind : null,
+        );
         store.setState((state) => ({ activityRevision: state.activityRevision + 1 }));
       }),
   };

@@ -6,10 +6,11 @@ import { EMPTY_STATE } from './state.js';
 import { createUnsavedClaimActions } from './unsavedClaimActions.js';
 
 /** Returns `{ store, actions }`: the in-memory state, and the only functions that change it. */
-export function createAppStore({ repository, generateId, getCurrentTime }) {
+export function createAppStore(dependencies) {
+  const { repository } = dependencies;
   const store = createStore(() => ({ ...EMPTY_STATE, startupStatus: 'loading' }));
   const enqueueAction = createSerialQueue();
-  const services = { store, repository, enqueueAction, generateId, getCurrentTime };
+  const services = { ...dependencies, store, enqueueAction };
   const { cancelUnsavedClaimWrite, ...unsavedClaimActions } = createUnsavedClaimActions(services);
 
   const actions = {

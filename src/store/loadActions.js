@@ -1,5 +1,4 @@
-import { prepareSortKeys } from '../domain/ordering.js';
-import { buildSearchIndex } from '../domain/search.js';
+import { prepareClaimCaches } from '../domain/claimCaches.js';
 import { DEFAULT_SETTINGS } from '../domain/settings.js';
 import { ACTIVE_STATUSES } from '../domain/status.js';
 import { yieldToEventLoop } from '../utils/async.js';
@@ -7,7 +6,7 @@ import { findRecord } from '../utils/records.js';
 
 export const HISTORY_BATCH_SIZE = 100;
 
-export function createLoadActions({ store, repository, enqueueAction }) {
+export function createLoadActions({ store, repository, enqueueAction, logError }) {
   let historyLoad = null;
 
   async function readStartupData() {
@@ -35,8 +34,7 @@ export function createLoadActions({ store, repository, enqueueAction }) {
     const { historyClaims } = store.getState();
     const newClaims = batch.filter(({ id }) => !findRecord(historyClaims, id));
     // Filling the per-claim caches here spreads their cost over the batches.
-    buildSearchIndex(newClaims);
-    prepareSortKeys(newClaims);
+    prepareClaimCaches(newClaims);
     loadedClaims.push(...newClaims);
 
     if (batch.length === HISTORY_BATCH_SIZE) return batch[batch.length - 1].id;
@@ -52,7 +50,8 @@ export function createLoadActions({ store, repository, enqueueAction }) {
       afterId = await enqueueAction(async () => {
         try {
           return await readHistoryBatch(afterId, loadedClaims);
-        } catch {
+        } catch (error) {
+          logError(error);
           store.setState({ historyStatus: 'failed' });
           return null;
         }
@@ -68,6 +67,7 @@ export function createLoadActions({ store, repository, enqueueAction }) {
         try {
           store.setState({ ...(await readStartupData()), startupStatus: 'loaded' });
         } catch (error) {
+          logError(error);
           store.setState({ startupStatus: 'failed', startupErrorCode: error.code ?? null });
         }
       });

@@ -1,7 +1,7 @@
 export const UNSAVED_CLAIM_DEBOUNCE_MS = 400;
 
 /** Persists the form values of an unsaved new claim, so that they survive the app being killed. */
-export function createUnsavedClaimActions({ store, repository, enqueueAction }) {
+export function createUnsavedClaimActions({ store, repository, enqueueAction, logError }) {
   let pendingWrite = null;
 
   function cancelUnsavedClaimWrite() {
@@ -19,7 +19,7 @@ export function createUnsavedClaimActions({ store, repository, enqueueAction }) 
 
   /** Never rejects: the form still holds the input, and the next keystroke retries the write. */
   async function flushUnsavedClaimWrite() {
-    if (pendingWrite) await writeUnsavedClaim(pendingWrite.unsavedClaim).catch(() => {});
+    if (pendingWrite) await writeUnsavedClaim(pendingWrite.unsavedClaim).catch(logError);
   }
 
   return {

@@ -7,12 +7,22 @@ import { formatISO } from 'date-fns/formatISO';
 /** Returns local noon of `calendarDate`, an hour that no daylight saving transition skips. */
 export function convertToLocalNoon(calendarDate) {
   const [year, month, day] = calendarDate.split('-').map(Number);
-  return new Date(year, month - 1, day, 12);
+  const date = new Date(2000, 0, 1, 12);
+  // The constructor would read the years 0 to 99 as 1900 to 1999.
+  date.setFullYear(year, month - 1, day);
+  return date;
 }
 
 /** Returns the local calendar date of `dateTime`, a Date or an ISO datetime string. */
 export function convertToCalendarDate(dateTime) {
   return formatISO(dateTime, { representation: 'date' });
+}
+
+/** Returns the ISO datetime to store for a picked day: `now` for today, otherwise its local noon. */
+export function convertToDateTime(calendarDate, now) {
+  return calendarDate === convertToCalendarDate(now)
+    ? now
+    : convertToLocalNoon(calendarDate).toISOString();
 }
 
 export function addCalendarDays(calendarDate, dayCount) {

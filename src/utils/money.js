@@ -50,23 +50,27 @@ export function parseMoney(text, decimalSeparator = '.') {
 }
 
 function splitMinorUnits(amountMinor) {
-  if (!Number.isSafeInteger(amountMinor) || amountMinor < 0) {
-    throw new RangeError(`amountMinor must be a non-negative safe integer, got ${amountMinor}`);
+  if (!Number.isSafeInteger(amountMinor)) {
+    throw new RangeError(`amountMinor must be a safe integer, got ${amountMinor}`);
   }
-  const digits = String(amountMinor).padStart(3, '0');
-  return [digits.slice(0, -2), digits.slice(-2)];
+  const digits = String(Math.abs(amountMinor)).padStart(3, '0');
+  return {
+    sign: amountMinor < 0 ? '-' : '',
+    integer: digits.slice(0, -2),
+    fraction: digits.slice(-2),
+  };
 }
 
 /** Returns "1236.00" for 123600. */
 export function formatDecimal(amountMinor) {
-  return splitMinorUnits(amountMinor).join('.');
+  const { sign, integer, fraction } = splitMinorUnits(amountMinor);
+  return `${sign}${integer}.${fraction}`;
 }
 
 /** Returns "1,236.00" for 123600, or "1.236,00" if `decimalSeparator` is a comma. */
-export function formatAmount(amountMinor, decimalSeparator = '.') {
-  const [integerDigits, fractionDigits] = splitMinorUnits(amountMinor);
-  const groupSeparator = decimalSeparator === ',' ? '.' : ',';
-  return formatInteger(integerDigits, groupSeparator) + decimalSeparator + fractionDigits;
+export function formatAmount(amountMinor, decimalSeparator = '.', prefix = '') {
+  const { sign, integer, fraction } = splitMinorUnits(amountMinor);
+  return sign + prefix + formatInteger(integer, decimalSeparator) + decimalSeparator + fraction;
 }
 
 const prefixByCurrency = new Map();
@@ -81,7 +85,7 @@ export function getCurrencyPrefix(currency) {
   return prefixByCurrency.get(currency);
 }
 
-/** Returns "$1,236.00" for 123600 and USD. */
-export function formatMoney(amountMinor, currency) {
-  return getCurrencyPrefix(currency) + formatAmount(amountMinor);
+/** Returns "$1,236.00" for 123600 and USD, and "-$1,236.00" for -123600. */
+export function formatMoney(amountMinor, currency, decimalSeparator) {
+  return formatAmount(amountMinor, decimalSeparator, getCurrencyPrefix(currency));
 }

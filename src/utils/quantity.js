@@ -23,8 +23,9 @@ export function parseQuantity(text) {
   return quantity > MAX_QUANTITY ? { errorCode: 'tooLarge' } : { quantity };
 }
 
-export function formatInteger(integer, groupSeparator = ',') {
-  return String(integer).replace(/\B(?=(\d{3})+$)/g, groupSeparator);
+/** Groups the digits with the mark that is not `decimalSeparator`. */
+export function formatInteger(integer, decimalSeparator = '.') {
+  return String(integer).replace(/\B(?=(\d{3})+$)/g, decimalSeparator === ',' ? '.' : ',');
 }
 
 /** Returns "1 claim" or "1,200 claims" for `noun` "claim". */

@@ -55,7 +55,9 @@ test.each([
   [1, 'Tomorrow', false],
   [2, 'In 2 days', false],
 ])('a next action at %i days reads "%s"', (dayOffset, text, isLate) => {
-  expect(describeActionDate(getRelativeDate(dayOffset), TODAY)).toEqual({ text, isLate });
+  expect(
+    describeActionDate({ status: 'filed', nextActionDate: getRelativeDate(dayOffset) }, TODAY),
+  ).toEqual({ text, isLate });
 });
 
 test('the filing age counts local days, not UTC days', () => {

@@ -2,7 +2,7 @@ import {
   addLineItem,
   buildComplementaryLine,
   removeLineItem,
-  restoreLineItem,
+  putLineItem,
 } from '../../src/domain/lineItems.js';
 import { calculateEstimatedValue, calculateLineValue } from '../../src/domain/value.js';
 import { buildLine, buildTestClaim } from '../support/builders.js';
@@ -94,14 +94,14 @@ describe('limits', () => {
 test('a restored line returns to its index', () => {
   const claim = buildTestClaim({ lines: [{}, {}, {}] });
   const lineItem = claim.lineItems[1];
-  expect(restoreLineItem(removeLineItem(claim, lineItem.id), lineItem)).toEqual(claim);
+  expect(putLineItem(removeLineItem(claim, lineItem.id), lineItem)).toEqual(claim);
 });
 
 test('a restored line goes last if a new line has taken its sort order', () => {
   const claim = buildTestClaim();
   const [lineItem] = claim.lineItems;
   const changedClaim = addLineItem(removeLineItem(claim, lineItem.id), 'new', buildLine({}));
-  expect(restoreLineItem(changedClaim, lineItem).lineItems).toMatchObject([
+  expect(putLineItem(changedClaim, lineItem).lineItems).toMatchObject([
     { id: 'new', sortOrder: 0 },
     { id: lineItem.id, sortOrder: 1 },
   ]);

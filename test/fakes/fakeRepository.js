@@ -1,3 +1,5 @@
+import { removeRecord } from '../../src/utils/records.js';
+import { StorageError } from '../../src/utils/storageError.js';
 import { compareText } from '../../src/utils/text.js';
 
 const cloneValue = (value) => JSON.parse(JSON.stringify(value));
@@ -7,6 +9,7 @@ function createEmptyTables() {
     claims: [],
     lineItems: [],
     evidenceItems: [],
+    adjustments: [],
     activityEntries: [],
     settings: null,
     unsavedClaim: null,
@@ -23,14 +26,23 @@ export function createFakeRepository() {
   const omitChildren = (tableName, id) => tables[tableName].filter(({ claimId }) => claimId !== id);
   const omitClaim = (claimId) => tables.claims.filter(({ id }) => id !== claimId);
 
+  const selectActivity = (claimId) =>
+    selectChildren('activityEntries', claimId)
+      .reverse()
+      .sort((left, right) => compareText(right.at, left.at));
+
   function selectClaims(activeStatuses, isActive) {
+    const hasActiveStatus = ({ status, nextAction, nextActionDate }) =>
+      activeStatuses.includes(status) ||
+      (status === 'denied' && Boolean(nextAction || nextActionDate));
     return tables.claims
-      .filter((claim) => (!claim.archived && activeStatuses.includes(claim.status)) === isActive)
+      .filter((claim) => (!claim.archived && hasActiveStatus(claim)) === isActive)
       .map((claim) =>
         cloneValue({
           ...claim,
           lineItems: selectChildren('lineItems', claim.id),
           evidenceItems: selectChildren('evidenceItems', claim.id),
+          adjustments: selectChildren('adjustments', claim.id),
         }),
       );
   }
@@ -38,7 +50,7 @@ export function createFakeRepository() {
   async function writeTables(changedTables) {
     if (shouldFailWrite) {
       shouldFailWrite = false;
-      throw new Error('Injected write failure');
+      throw new StorageError('Injected write failure');
     }
     tables = { ...tables, ...changedTables };
   }
@@ -56,13 +68,17 @@ export function createFakeRepository() {
         .sort((left, right) => compareText(left.id, right.id))
         .slice(0, limit),
 
-    writeClaim({ claim, activityEntries, shouldDeleteUnsavedClaim }) {
-      const { lineItems, evidenceItems, ...claimRow } = cloneValue(claim);
+    writeClaim({ claim, activityEntries, removedEntryId, shouldDeleteUnsavedClaim }) {
+      const { lineItems, evidenceItems, adjustments, ...claimRow } = cloneValue(claim);
       return writeTables({
         claims: [...omitClaim(claim.id), claimRow],
         lineItems: [...omitChildren('lineItems', claim.id), ...lineItems],
         evidenceItems: [...omitChildren('evidenceItems', claim.id), ...evidenceItems],
-        activityEntries: [...tables.activityEntries, ...activityEntries],
+        adjustments: [...omitChildren('adjustments', claim.id), ...adjustments],
+        activityEntries: [
+          ...removeRecord(tables.activityEntries, removedEntryId),
+          ...activityEntries,
+        ],
         unsavedClaim: shouldDeleteUnsavedClaim ? null : tables.unsavedClaim,
       });
     },
@@ -72,12 +88,20 @@ export function createFakeRepository() {
         claims: omitClaim(claimId),
         lineItems: omitChildren('lineItems', claimId),
         evidenceItems: omitChildren('evidenceItems', claimId),
+        adjustments: omitChildren('adjustments', claimId),
         activityEntries: omitChildren('activityEntries', claimId),
       }),
 
-    readActivity: async (claimId) => selectChildren('activityEntries', claimId).reverse(),
-    writeActivity: (entries) =>
-      writeTables({ activityEntries: [...tables.activityEntries, ...entries] }),
+    readActivity: async (claimId) => selectActivity(claimId),
+    writeActivity(entries, replacedKind) {
+      const replacedEntries = entries
+        .map(({ claimId }) => selectActivity(claimId)[0])
+        .filter((entry) => entry?.kind === replacedKind);
+      const keptEntries = tables.activityEntries.filter(
+        (entry) => !replacedEntries.includes(entry),
+      );
+      return writeTables({ activityEntries: [...keptEntries, ...entries] });
+    },
     readSettings: async () => cloneValue(tables.settings),
     writeSettings: (settings) => writeTables({ settings }),
     readUnsavedClaim: async () => cloneValue(tables.unsavedClaim),

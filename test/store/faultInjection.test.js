@@ -3,11 +3,13 @@ import { startSqliteStore } from '../support/storage.js';
 
 const claim = buildTestClaim({
   status: 'ready',
+  adjustments: [{ label: 'Freight charges', amountMinor: 100 }],
   customEvidence: [{ label: 'Seal log', required: false }],
 });
 // More claims than fit in one INSERT, so that the export log spans several statements.
 const claims = [claim, ...Array.from({ length: 110 }, () => buildTestClaim())];
 const [lineItem] = claim.lineItems;
+const [adjustment] = claim.adjustments;
 const customItem = claim.evidenceItems.at(-1);
 
 const ARGUMENTS_BY_OPERATION = [
@@ -21,12 +23,20 @@ const ARGUMENTS_BY_OPERATION = [
   ['addLineItem', claim.id, buildLine({})],
   ['updateLineItem', claim.id, lineItem.id, { resolved: true }],
   ['removeLineItem', claim.id, lineItem.id],
-  ['restoreLineItem', claim.id, { ...lineItem, id: 'deleted-line' }],
+  ['replaceLineItems', claim.id, { fields: buildLine({}), removedIds: [lineItem.id] }],
+  [
+    'undoChange',
+    { previousClaim: { ...claim, lineItems: [{ ...lineItem, id: 'deleted' }] }, claim },
+  ],
+  ['addAdjustment', claim.id, { label: 'Salvage', amountMinor: -100 }],
+  ['updateAdjustment', claim.id, adjustment.id, { amountMinor: 200 }],
+  ['removeAdjustment', claim.id, adjustment.id],
+  ['logUpdate', claim.id, { note: { detail: 'Called' }, fields: { nextAction: 'Call' } }],
+  ['removeNote', { claimId: claim.id, id: 'note' }],
   ['addEvidenceItem', claim.id, { label: 'Weight ticket', required: true }],
   ['updateEvidenceItem', claim.id, customItem.id, { reference: 'Binder' }],
   ['toggleEvidenceItem', claim.id, claim.evidenceItems[0].id],
   ['removeEvidenceItem', claim.id, customItem.id],
-  ['restoreEvidenceItem', claim.id, { ...customItem, id: 'deleted-item', label: 'Tally' }],
   ['logActivity', claims.map(({ id }) => id), { kind: 'exported', detail: 'CSV exported' }],
   ['updateSettings', { currency: 'EUR' }],
   ['discardUnsavedClaim'],

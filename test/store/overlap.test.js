@@ -49,22 +49,22 @@ describe('overlapping edits', () => {
   });
 
   test('Undo keeps an edit made since the delete', async () => {
-    await actions.removeLineItem(claim.id, lineItem.id);
+    const change = await actions.removeLineItem(claim.id, lineItem.id);
     await actions.updateClaim(claim.id, { vendor: 'Moss' });
-    await actions.restoreLineItem(claim.id, lineItem);
+    await actions.undoChange(change);
     expect(await readStoredClaim()).toMatchObject({ vendor: 'Moss', lineItems: claim.lineItems });
   });
 
   test('a repeated Undo restores the line once', async () => {
-    await actions.removeLineItem(claim.id, lineItem.id);
-    await Promise.all([1, 2].map(() => actions.restoreLineItem(claim.id, lineItem)));
+    const change = await actions.removeLineItem(claim.id, lineItem.id);
+    await Promise.all([1, 2].map(() => actions.undoChange(change)));
     expect((await readStoredClaim()).lineItems).toEqual(claim.lineItems);
   });
 
   test('Undo after the claim is deleted leaves no orphan row', async () => {
-    await actions.removeLineItem(claim.id, lineItem.id);
+    const change = await actions.removeLineItem(claim.id, lineItem.id);
     await actions.deleteClaim(claim.id);
-    await expect(actions.restoreLineItem(claim.id, lineItem)).rejects.toMatchObject({
+    await expect(actions.undoChange(change)).rejects.toMatchObject({
       code: 'claimNotFound',
     });
     expect(context.database.dumpTables().line_items).toEqual([]);

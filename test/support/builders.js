@@ -1,4 +1,5 @@
 import { buildClaim, buildLine } from '../../dev/samples/buildClaim.js';
+import { isClosed } from '../../src/domain/status.js';
 import { addCalendarDays } from '../../src/utils/calendarDate.js';
 
 export { buildLine };
@@ -33,7 +34,11 @@ export function getRelativeDate(dayOffset) {
 /** Returns a draft that satisfies the Ready rule, with one 10.00 line, unless `fields` differ. */
 export function buildTestClaim(fields = {}) {
   const filedAt = fields.status === 'filed' ? NOW : null;
-  return buildClaim({ ...HEADER_FIELDS, lines: [{}], filedAt, ...fields }, generateTestId);
+  const closedAt = isClosed(fields) ? NOW : null;
+  return buildClaim(
+    { ...HEADER_FIELDS, lines: [{}], filedAt, closedAt, ...fields },
+    generateTestId,
+  );
 }
 
 export function findEvidence(claim, label) {

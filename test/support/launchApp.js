@@ -17,6 +17,11 @@ function createOnboardingFlag(isOnboarded) {
   };
 }
 
+/** Console output fails the test, so a caught programming error cannot pass as a storage failure. */
+function failOnProgrammingError(error) {
+  if (error instanceof TypeError || error instanceof ReferenceError) console.error(error);
+}
+
 /**
  * Renders the whole app. `claims` are passed to buildTestClaim, and other options replace
  * dependencies. Returns the dependencies, with readers of what is stored.
@@ -27,6 +32,7 @@ export async function launchApp({ claims = [], settings, isOnboarded = true, ...
     generateId: generateTestId,
     getCurrentTime: () => new Date(),
     decimalSeparator: '.',
+    logError: jest.fn(failOnProgrammingError),
     onboardingFlag: createOnboardingFlag(isOnboarded),
     copyText: jest.fn(async () => {}),
     shareText: jest.fn(async () => true),

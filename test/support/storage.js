@@ -34,7 +34,12 @@ export async function readActivityDetails(repository, claimId) {
 
 /** Returns a store that has read its start-up data, but not the history. */
 export async function startStore(repository, generateId = createIdGenerator('stored')) {
-  const appStore = createAppStore({ repository, generateId, getCurrentTime: () => new Date(NOW) });
+  const appStore = createAppStore({
+    repository,
+    generateId,
+    getCurrentTime: () => new Date(NOW),
+    logError: () => {},
+  });
   await appStore.actions.loadStartupData();
   return appStore;
 }

@@ -56,6 +56,11 @@ export function parseMoneyField(text, options) {
   return { value: amountMinor };
 }
 
+/** Empty text becomes null; 0 is a value. */
+export function parseOptionalMoneyField(text, options) {
+  return cleanSingleLineText(text) === '' ? { value: null } : parseMoneyField(text, options);
+}
+
 /** Splits an object of parser results into `{ fields, errors }`, both keyed by field name. */
 export function collectResults(resultByName) {
   const fields = {};

@@ -5,9 +5,10 @@ import ToneChip from '../../components/display/ToneChip.js';
 import WrapRow from '../../components/layout/WrapRow.js';
 import ListRow from '../../components/lists/ListRow.js';
 import { useToday } from '../../context/TodayContext.js';
-import { formatReference, getNextActionText, hasNextAction } from '../../domain/claim.js';
+import { formatReference, getNextActionText } from '../../domain/claim.js';
 import { describeActionDate, describeFilingAge } from '../../domain/deadline.js';
 import { listMissingEvidence } from '../../domain/readiness.js';
+import { hasNextAction } from '../../domain/status.js';
 import { colors, spacing } from '../../theme/index.js';
 import { formatShortDate } from '../../utils/calendarDate.js';
 import { joinText } from '../../utils/text.js';
@@ -42,19 +43,12 @@ export const BlockedClaimRow = memo(function BlockedClaimRow({ claim }) {
 });
 
 export const NextActionClaimRow = memo(function NextActionClaimRow({ claim }) {
-  return (
-    <NextActionRow
-      nextAction={claim.nextAction}
-      nextActionDate={claim.nextActionDate}
-      carrier={claim.carrier}
-      onPress={useOpenClaim(claim.id)}
-    />
-  );
+  return <NextActionRow claim={claim} isClaimNamed onPress={useOpenClaim(claim.id)} />;
 });
 
 function describeFollowUp(claim, today) {
   const { nextActionDate } = claim;
-  const { text, isLate } = describeActionDate(nextActionDate, today);
+  const { text, isLate } = describeActionDate(claim, today);
   const dateText = isLate ? text : nextActionDate && formatShortDate(nextActionDate, today);
   return { isLate, text: joinText([dateText, getNextActionText(claim)], ': ') };
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import ColumnRow from '../../components/layout/ColumnRow.js';
-import { useConfirmation } from '../../context/ConfirmationContext.js';
+import { useConfirmation } from '../../context/DialogContext.js';
 import { useActions } from '../../context/StoreContext.js';
 import { useToast } from '../../context/ToastContext.js';
 import { spacing } from '../../theme/index.js';

@@ -4,7 +4,7 @@ import AppText from '../../components/display/AppText.js';
 import TitledSection from '../../components/layout/TitledSection.js';
 import ListRow from '../../components/lists/ListRow.js';
 import RowGroup from '../../components/lists/RowGroup.js';
-import { hasNextAction } from '../../domain/claim.js';
+import { hasNextAction } from '../../domain/status.js';
 import { colors } from '../../theme/index.js';
 import { truncateText } from '../../utils/text.js';
 import NextActionRow from '../shared/claims/NextActionRow.js';
@@ -21,11 +21,7 @@ function FollowUpSection({ claimId, nextAction, nextActionDate, notes }) {
     <TitledSection title="Next action and notes" isFlush>
       <RowGroup>
         {hasNextAction({ nextAction, nextActionDate }) ? (
-          <NextActionRow
-            nextAction={nextAction}
-            nextActionDate={nextActionDate}
-            onPress={openEditor}
-          />
+          <NextActionRow claim={{ id: claimId, nextAction, nextActionDate }} onPress={openEditor} />
         ) : (
           <ListRow title="Add a next action" {...rowProps} />
         )}

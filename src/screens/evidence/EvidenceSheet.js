@@ -81,8 +81,8 @@ export default function EvidenceSheet({ claimId, item, onClose }) {
   }
 
   async function removeItem() {
-    await actions.removeEvidenceItem(claimId, item.id);
-    reportUndoable('Item removed', () => actions.restoreEvidenceItem(claimId, item));
+    const change = await actions.removeEvidenceItem(claimId, item.id);
+    reportUndoable('Item removed', () => actions.undoChange(change));
   }
 
   return (

@@ -1,28 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import TouchTarget from '../../../components/buttons/TouchTarget.js';
 import AppText from '../../../components/display/AppText.js';
 import DateBadge from '../../../components/display/DateBadge.js';
+import Icon from '../../../components/display/Icon.js';
 import ListRow from '../../../components/lists/ListRow.js';
 import { useToday } from '../../../context/TodayContext.js';
-import { getNextActionText } from '../../../domain/claim.js';
+import { formatReference, getNextActionText } from '../../../domain/claim.js';
 import { describeActionDate } from '../../../domain/deadline.js';
-import { colors } from '../../../theme/index.js';
+import { colors, radii, spacing } from '../../../theme/index.js';
 
-export default function NextActionRow({ nextAction, nextActionDate, carrier, onPress }) {
-  const title = getNextActionText({ nextAction });
-  const { text, isLate } = describeActionDate(nextActionDate, useToday());
+/** The check button opens Log Update with the action done. `isClaimNamed` adds carrier and number. */
+export default function NextActionRow({ claim, isClaimNamed = false, onPress }) {
+  const navigation = useNavigation();
+  const title = getNextActionText(claim);
+  const { text, isLate } = describeActionDate(claim, useToday());
 
   return (
-    <ListRow
-      leading={<DateBadge date={nextActionDate} isLate={isLate} />}
-      title={title}
-      hasChevron
-      onPress={onPress}
-    >
-      <AppText variant="caption" numberOfLines={2}>
-        <AppText variant={isLate ? 'captionStrong' : 'caption'} color={isLate && colors.danger}>
-          {text}
+    <View style={styles.row}>
+      <ListRow
+        leading={<DateBadge date={claim.nextActionDate} isLate={isLate} />}
+        title={title}
+        onPress={onPress}
+        style={styles.action}
+      >
+        <AppText variant="caption" numberOfLines={2}>
+          <AppText variant={isLate ? 'captionStrong' : 'caption'} color={isLate && colors.danger}>
+            {text}
+          </AppText>
+          {isClaimNamed && ` · ${claim.carrier}`}
         </AppText>
-        {carrier && ` · ${carrier}`}
-      </AppText>
-    </ListRow>
+        {isClaimNamed && (
+          <AppText variant="caption" numberOfLines={2}>
+            {formatReference(claim)}
+          </AppText>
+        )}
+      </ListRow>
+      <TouchTarget
+        label={`Mark done: ${title}, ${formatReference(claim)}`}
+        onPress={() => navigation.navigate('LogUpdate', { claimId: claim.id, isActionDone: true })}
+        style={styles.check}
+      >
+        <Icon name="checkmark" size={22} color={colors.primary} />
+      </TouchTarget>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
+  action: { flex: 1, paddingRight: spacing.sm },
+  check: {
+    alignItems: 'center',
+    backgroundColor: colors.primaryBackground,
+    borderRadius: radii.pill,
+  },
+});

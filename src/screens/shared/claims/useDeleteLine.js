@@ -3,11 +3,11 @@ import { useToast } from '../../../context/ToastContext.js';
 
 /** Returns `deleteLine(lineItem)`, which offers Undo in a toast and rejects if the write fails. */
 export default function useDeleteLine() {
-  const { removeLineItem, restoreLineItem } = useActions();
+  const { removeLineItem, undoChange } = useActions();
   const { reportUndoable } = useToast();
 
   return async function deleteLine(lineItem) {
-    await removeLineItem(lineItem.claimId, lineItem.id);
-    reportUndoable('Line deleted', () => restoreLineItem(lineItem.claimId, lineItem));
+    const change = await removeLineItem(lineItem.claimId, lineItem.id);
+    reportUndoable('Line deleted', () => undoChange(change));
   };
 }
