@@ -2,8 +2,8 @@ import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from './src/components/feedback/ErrorBoundary.js';
-import { ConfirmationProvider } from './src/context/ConfirmationContext.js';
 import { DependenciesProvider } from './src/context/DependenciesContext.js';
+import { DialogProvider } from './src/context/DialogContext.js';
 import { StoreProvider } from './src/context/StoreContext.js';
 import { ToastProvider } from './src/context/ToastContext.js';
 import { TodayProvider } from './src/context/TodayContext.js';
@@ -21,11 +21,11 @@ export default function App({ dependencies }) {
             <TodayProvider>
               <ToastProvider>
                 <ErrorBoundary Fallback={RenderErrorScreen}>
-                  <ConfirmationProvider>
+                  <DialogProvider>
                     <StartupGate>
                       <RootNavigator />
                     </StartupGate>
-                  </ConfirmationProvider>
+                  </DialogProvider>
                 </ErrorBoundary>
               </ToastProvider>
             </TodayProvider>

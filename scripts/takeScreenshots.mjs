@@ -1,5 +1,5 @@
-// Writes screenshots/<layout>/<scene>-<state>.png. Arguments limit the run to those layouts.
-import { rm } from 'node:fs/promises';
+// Writes screenshots/<layout>/<scene>-<state>.png. Arguments limit the run: each is a layout's
+// name or the start of a scene's name.
 import { startPreview } from './browser.mjs';
 import { createDriver } from './driver.mjs';
 import { SCENES } from './screenshotScenes.mjs';
@@ -34,17 +34,16 @@ async function captureFullScreen(page, path) {
   await page.setViewportSize(viewport);
 }
 
-async function captureLayout(preview, layoutName) {
+async function captureLayout(preview, layoutName, scenes) {
   const { viewport, insets, fontScale = 1 } = LAYOUTS[layoutName];
   const outputDirectory = `screenshots/${layoutName}`;
-  await rm(outputDirectory, { recursive: true, force: true });
 
   async function emulateInsets(page) {
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   }
 
-  for (const [sceneName, { query, runScene }] of Object.entries(SCENES)) {
+  for (const [sceneName, { query, runScene }] of scenes) {
     const page = await preview.openPage(
       fontScale === 1 ? query : `${query}&fontScale=${fontScale}`,
       {
@@ -64,8 +63,13 @@ async function captureLayout(preview, layoutName) {
   console.log(`Wrote ${outputDirectory}`);
 }
 
-const layoutNames = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(LAYOUTS);
+const layoutArguments = process.argv.slice(2).filter((argument) => argument in LAYOUTS);
+const scenePrefixes = process.argv.slice(2).filter((argument) => !(argument in LAYOUTS));
+const layoutNames = layoutArguments.length > 0 ? layoutArguments : Object.keys(LAYOUTS);
+const scenes = Object.entries(SCENES).filter(
+  ([name]) => scenePrefixes.length === 0 || scenePrefixes.some((prefix) => name.startsWith(prefix)),
+);
 // A production bundle, which has no development overlay over the render error screen.
 const preview = await startPreview(['--no-dev']);
-await Promise.all(layoutNames.map((layoutName) => captureLayout(preview, layoutName)));
+await Promise.all(layoutNames.map((layoutName) => captureLayout(preview, layoutName, scenes)));
 await preview.stopPreview();

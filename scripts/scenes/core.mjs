@@ -1,6 +1,3 @@
-// A scene opens the preview with `query` and calls `captureScreen(name)` at each state.
-// `captureScreen(name, true)` also saves the screen scrolled out in full.
-
 async function captureFirstUse(user, captureScreen) {
   await user.waitForText('Get Started');
   await captureScreen('first-launch');
@@ -184,7 +181,7 @@ async function captureStartupError(user, captureScreen) {
   await captureScreen('startup');
 }
 
-export const SCENES = {
+export const scenes = {
   new: { query: '', runScene: captureFirstUse },
   typical: { query: 'sample', runScene: captureTopClaim },
   extreme: { query: 'sample=extreme', runScene: captureTopClaim },

@@ -1,7 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import ToastBanner from '../components/feedback/ToastBanner.js';
+import { RuleError } from '../domain/ruleError.js';
+import { StorageError } from '../utils/storageError.js';
 import createRequiredContext from './createRequiredContext.js';
+import { useDependencies } from './DependenciesContext.js';
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 8000;
@@ -10,11 +13,15 @@ const [ToastActionsContext, useToast] = createRequiredContext('ToastProvider');
 const [CurrentToastContext, useCurrentToast] = createRequiredContext('ToastProvider');
 export { useToast };
 
-export function describeWriteError(error) {
-  return error.userMessage ?? 'Couldn’t save. Nothing was changed. Try again.';
+/** Tells a rule's refusal and a storage failure from a programming error. */
+export function describeError(error) {
+  if (error instanceof RuleError) return error.userMessage;
+  if (error instanceof StorageError) return 'Couldn’t save. Nothing was changed. Try again.';
+  return 'Something went wrong in Dockslip. Check the claim before you go on.';
 }
 
 export function ToastProvider({ children }) {
+  const { logError } = useDependencies();
   const [toast, setToast] = useState(null);
 
   useEffect(() => {
@@ -26,15 +33,20 @@ export function ToastProvider({ children }) {
   }, [toast]);
 
   const toastActions = useMemo(() => {
-    const reportFailure = (message) => setToast({ message, isError: true });
-    const reportWriteError = (error) => reportFailure(describeWriteError(error));
+    /** `error` is the cause, if there is one, and is logged. */
+    function reportFailure(message, error) {
+      if (error) logError(error);
+      setToast({ message, isError: true });
+    }
+
+    const reportError = (error) => reportFailure(describeError(error), error);
 
     const clearFailure = () => setToast((current) => (current?.isError ? null : current));
 
     /** Replaces any earlier failure with the outcome of `writePromise`, and never rejects. */
     function trackWrite(writePromise) {
       clearFailure();
-      return writePromise.catch(reportWriteError);
+      return writePromise.catch(reportError);
     }
 
     /** `undoChange` is an asynchronous write. If storage fails it, Undo remains enabled. */
@@ -42,8 +54,9 @@ export function ToastProvider({ children }) {
       function onUndo() {
         setToast(null);
         undoChange().catch((error) => {
-          if (error.userMessage) reportWriteError(error);
-          else reportUndoable('Couldn’t undo. Try again.', undoChange, true);
+          reportError(error);
+          if (error instanceof StorageError)
+            reportUndoable('Couldn’t undo. Try again.', undoChange, true);
         });
       }
       setToast({ message, onUndo, isError });
@@ -53,12 +66,12 @@ export function ToastProvider({ children }) {
       reportSuccess: (message) => setToast({ message }),
       reportUndoable,
       reportFailure,
-      reportWriteError,
+      reportError,
       dismissToast: () => setToast(null),
       clearFailure,
       trackWrite,
     };
-  }, []);
+  }, [logError]);
 
   return (
     <ToastActionsContext value={toastActions}>

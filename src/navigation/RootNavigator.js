@@ -1,15 +1,22 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import ActivityScreen from '../screens/activity/ActivityScreen.js';
+import AdjustmentEditorScreen from '../screens/adjustmentEditor/AdjustmentEditorScreen.js';
+import BackupScreen from '../screens/backup/BackupScreen.js';
+import BoardSectionScreen from '../screens/board/BoardSectionScreen.js';
 import ClaimDetailScreen from '../screens/claimDetail/ClaimDetailScreen.js';
 import EditClaimScreen from '../screens/claimEditor/EditClaimScreen.js';
 import NewClaimScreen from '../screens/claimEditor/NewClaimScreen.js';
 import EvidenceScreen from '../screens/evidence/EvidenceScreen.js';
 import ExportScreen from '../screens/export/ExportScreen.js';
 import LineEditorScreen from '../screens/lineEditor/LineEditorScreen.js';
+import LogUpdateScreen from '../screens/logUpdate/LogUpdateScreen.js';
 import PacketScreen from '../screens/packet/PacketScreen.js';
 import DeleteDataScreen from '../screens/settings/DeleteDataScreen.js';
+import PacketSettingsScreen from '../screens/settings/PacketSettingsScreen.js';
 import SettingEditorScreen from '../screens/settings/SettingEditorScreen.js';
+import StatusFormScreen from '../screens/statusForm/StatusFormScreen.js';
+import SummaryScreen from '../screens/summary/SummaryScreen.js';
 import { colors } from '../theme/index.js';
 import TabNavigator from './TabNavigator.js';
 
@@ -44,6 +51,13 @@ export default function RootNavigator() {
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="SettingEditor" component={SettingEditorScreen} />
         <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Summary" component={SummaryScreen} />
+        <Stack.Screen name="BoardSection" component={BoardSectionScreen} />
+        <Stack.Screen name="AdjustmentEditor" component={AdjustmentEditorScreen} />
+        <Stack.Screen name="PacketSettings" component={PacketSettingsScreen} />
+        <Stack.Screen name="StatusForm" component={StatusFormScreen} />
+        <Stack.Screen name="LogUpdate" component={LogUpdateScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

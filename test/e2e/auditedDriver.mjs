@@ -30,7 +30,8 @@ export async function openAuditedPage(preview, query) {
     await page.addInitScript(axe.source);
     page.on('pageerror', (error) => problems.add(`page error: ${error.message}`));
     page.on('console', (message) => {
-      if (message.type() === 'error') problems.add(`console error: ${message.text()}`);
+      const isUnexpected = message.type() === 'error' && !message.text().includes('Injected fault');
+      if (isUnexpected) problems.add(`console error: ${message.text()}`);
     });
     page.context().on('request', (request) => {
       const { origin } = new URL(request.url());

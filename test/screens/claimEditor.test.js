@@ -201,7 +201,7 @@ describe('dates', () => {
     [['Tomorrow'], 'Jan 11, 2027'],
     [['1 week'], 'Jan 17, 2027'],
     [['30 days'], 'Feb 9, 2027'],
-    [['1 week', 'Clear'], 'No date'],
+    [['1 week', 'None'], 'No date'],
   ])('%j sets the next action date to %s', async (labels, expected) => {
     await launchNewClaim();
     await tapControls(...labels);

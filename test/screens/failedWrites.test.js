@@ -59,7 +59,7 @@ const SCENARIOS = {
   archive: { submit: ['Archive'], statementCount: 4 },
   'claim delete': { submit: ['Delete', 'Delete Claim'], statementCount: 3 },
   'packet log': { path: ['Preview Packet'], submit: ['Copy'], statementCount: 3 },
-  'export log': { path: ['Back', 'Export'], submit: ['Export CSV'], statementCount: 3 },
+  'export log': { path: ['Back', 'Export'], submit: ['Export CSV'], statementCount: 4 },
   setting: {
     path: ['Back', 'Settings', 'Company name'],
     input: { 'Company name': 'Co.' },

@@ -3,10 +3,11 @@ import { spacing, tones } from '../../theme/index.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 
-export default function ToneChip({ text, tone = 'neutral', hasChevron = false }) {
+export default function ToneChip({ text, icon, tone = 'neutral', hasChevron = false }) {
   const { text: color, tint } = tones[tone];
   return (
     <View style={[styles.chip, hasChevron && styles.control, { backgroundColor: tint }]}>
+      {icon && <Icon name={icon} size={12} color={color} />}
       <AppText variant={hasChevron ? 'captionStrong' : 'chip'} color={color} numberOfLines={2}>
         {text}
       </AppText>

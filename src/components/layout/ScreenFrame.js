@@ -6,9 +6,17 @@ import useKeyboardVisibility from './useKeyboardVisibility.js';
 /**
  * Android is edge-to-edge and does not resize the window for the keyboard, so both platforms use
  * padding. The frame includes the top bar and starts at the top of the window, so needs no offset.
- * `overlay` floats above the footer, and therefore above the keyboard.
+ * `overlay` floats above the footer, and therefore above the keyboard. `banner` sits directly
+ * on the footer.
  */
-export default function ScreenFrame({ topBar, footer, overlay, hasTabBar = false, children }) {
+export default function ScreenFrame({
+  topBar,
+  banner,
+  footer,
+  overlay,
+  hasTabBar = false,
+  children,
+}) {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardVisibility();
   const bottomInset = hasTabBar || isKeyboardVisible ? 0 : insets.bottom;
@@ -20,6 +28,7 @@ export default function ScreenFrame({ topBar, footer, overlay, hasTabBar = false
         {children}
         <View style={styles.overlay}>{overlay}</View>
       </View>
+      {banner}
       {footer && (
         <View style={[styles.footer, { paddingBottom: bottomInset }]}>
           <View style={styles.footerContent}>{footer}</View>

@@ -1,9 +1,25 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, shadows, spacing } from '../../theme/index.js';
+import { colors, radii, shadows, spacing, tones } from '../../theme/index.js';
 
-/** `isFlush` removes the padding, for rows and bands that bring their own. */
-export default function SectionCard({ isFlush = false, style, children }) {
-  return <View style={[styles.card, !isFlush && styles.padded, style]}>{children}</View>;
+const EDGE_WIDTH = 5;
+
+/**
+ * `isFlush` removes the padding, for rows and bands that bring their own. `edgeTone` colors the left
+ * edge of a card that holds a key figure.
+ */
+export default function SectionCard({ isFlush = false, edgeTone, style, children }) {
+  return (
+    <View
+      style={[
+        styles.card,
+        !isFlush && styles.padded,
+        edgeTone && { borderLeftWidth: EDGE_WIDTH, borderLeftColor: tones[edgeTone].edge },
+        style,
+      ]}
+    >
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

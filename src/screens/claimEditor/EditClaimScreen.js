@@ -10,20 +10,20 @@ import ClaimFields from './ClaimFields.js';
 import FollowUpFields from './FollowUpFields.js';
 
 /** With the `isFollowUpOnly` route parameter it shows only the next action and the notes. */
-export default function EditClaimScreen({ navigation, route }) {
+export default function EditClaimScreen({ route }) {
   const { claimId, isFollowUpOnly = false } = route.params;
   const { updateClaim } = useActions();
   const defaultValues = useInitialStoreValue((state) =>
     buildClaimValues(selectClaim(state, claimId), state.settings),
   );
-  const { form, isSaving, submitForm } = useEditor({
+  const { form, isSaving, submitForm, closeEditor } = useEditor({
     defaultValues,
     validateValues: validateClaimForm,
   });
 
   async function saveClaim(fields) {
     await updateClaim(claimId, fields);
-    return () => navigation.goBack();
+    closeEditor();
   }
 
   return (

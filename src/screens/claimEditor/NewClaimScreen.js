@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 import ActionButton from '../../components/buttons/ActionButton.js';
@@ -11,21 +12,21 @@ import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
 import ClaimFields from './ClaimFields.js';
 import UnsavedClaimPrompt from './UnsavedClaimPrompt.js';
 
-function NewClaimForm({ navigation, restoredValues }) {
+function NewClaimForm({ restoredValues }) {
   const { createClaim, scheduleUnsavedClaimWrite, discardUnsavedClaim } = useActions();
   const { reportFailure } = useToast();
   const settings = useSettings();
   const today = useToday();
   const [blankValues] = useState(() => buildNewClaimValues(settings, today));
 
-  const { form, isSaving, submitForm } = useEditor({
+  const { form, isSaving, submitForm, closeEditor } = useEditor({
     defaultValues: { ...blankValues, ...restoredValues },
     hasUnsavedDefaults: restoredValues !== null,
     validateValues: validateClaimForm,
     // A storage failure must not keep the user on this screen.
     onDiscard: () =>
-      discardUnsavedClaim().catch(() =>
-        reportFailure('Couldn’t clear the unsaved claim. It may be offered again.'),
+      discardUnsavedClaim().catch((error) =>
+        reportFailure('Couldn’t clear the unsaved claim. It may be offered again.', error),
       ),
   });
 
@@ -40,7 +41,7 @@ function NewClaimForm({ navigation, restoredValues }) {
 
   async function saveClaim(fields) {
     const claim = await createClaim(fields);
-    return () => navigation.replace('ClaimDetail', { claimId: claim.id });
+    closeEditor(StackActions.replace('ClaimDetail', { claimId: claim.id }));
   }
 
   return (
@@ -59,7 +60,7 @@ function NewClaimForm({ navigation, restoredValues }) {
 }
 
 /** Offers the unsaved claim first, if there is one, so that new typing cannot overwrite it. */
-export default function NewClaimScreen({ navigation }) {
+export default function NewClaimScreen() {
   const unsavedClaim = useInitialStoreValue((state) => state.unsavedClaim);
   const [choice, setChoice] = useState(unsavedClaim ? null : 'blank');
 
@@ -72,10 +73,5 @@ export default function NewClaimScreen({ navigation }) {
       />
     );
   }
-  return (
-    <NewClaimForm
-      navigation={navigation}
-      restoredValues={choice === 'continue' ? unsavedClaim : null}
-    />
-  );
+  return <NewClaimForm restoredValues={choice === 'continue' ? unsavedClaim : null} />;
 }

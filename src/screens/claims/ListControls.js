@@ -4,33 +4,24 @@ import IconButton from '../../components/buttons/IconButton.js';
 import AppText from '../../components/display/AppText.js';
 import Icon from '../../components/display/Icon.js';
 import BoxedInput from '../../components/fields/BoxedInput.js';
-import OptionPicker from '../../components/fields/OptionPicker.js';
+import PickerPill from '../../components/fields/PickerPill.js';
 import WrapRow from '../../components/layout/WrapRow.js';
 import { useActions, useStoreValue } from '../../context/StoreContext.js';
 import { DEFAULT_LIST_OPTIONS, FILTER_LABELS } from '../../domain/claimList.js';
 import { SORT_LABELS } from '../../domain/ordering.js';
-import { colors, contentColumn, radii, spacing } from '../../theme/index.js';
+import { contentColumn, spacing } from '../../theme/index.js';
 import { formatCount } from '../../utils/quantity.js';
 
-const PickerPill = memo(function PickerPill({ optionName, label, options, prefix = '' }) {
+const ListOptionPill = memo(function ListOptionPill({ optionName, ...pillProps }) {
   const { setListOptions } = useActions();
   const value = useStoreValue((state) => state.listOptions[optionName]);
-  const isActive = value !== DEFAULT_LIST_OPTIONS[optionName];
-  const color = isActive ? colors.primary : colors.text;
   return (
-    <OptionPicker
-      label={label}
-      options={options}
+    <PickerPill
+      {...pillProps}
       value={value}
+      isActive={value !== DEFAULT_LIST_OPTIONS[optionName]}
       onChange={(chosenValue) => setListOptions({ [optionName]: chosenValue })}
-    >
-      <View style={[styles.pill, isActive && styles.activePill]}>
-        <AppText variant="label" color={color}>
-          {prefix + options[value]}
-        </AppText>
-        <Icon name="chevron-down" size={15} color={color} />
-      </View>
-    </OptionPicker>
+    />
   );
 });
 
@@ -69,8 +60,8 @@ export default function ListControls({ resultCount }) {
     <View style={styles.controls}>
       <SearchField />
       <WrapRow gap={spacing.sm} rowGap={0} style={styles.pills}>
-        <PickerPill optionName="filterKey" label="Status filter" options={FILTER_LABELS} />
-        <PickerPill optionName="sortKey" label="Sort" options={SORT_LABELS} prefix="Sort: " />
+        <ListOptionPill optionName="filterKey" label="Status filter" options={FILTER_LABELS} />
+        <ListOptionPill optionName="sortKey" label="Sort" options={SORT_LABELS} prefix="Sort: " />
         <AppText variant="caption" aria-live="polite" style={styles.count}>
           {formatCount(resultCount, 'claim')}
         </AppText>
@@ -83,18 +74,5 @@ const styles = StyleSheet.create({
   controls: { ...contentColumn, gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.sm },
   clearButton: { marginRight: -spacing.md },
   pills: { alignItems: 'center' },
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.md,
-    paddingVertical: 9,
-    marginVertical: spacing.xs,
-    backgroundColor: colors.surface,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radii.pill,
-  },
-  activePill: { backgroundColor: colors.primaryBackground, borderColor: colors.primary },
   count: { flexGrow: 1, textAlign: 'right' },
 });

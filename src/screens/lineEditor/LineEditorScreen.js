@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import ButtonRow from '../../components/buttons/ButtonRow.js';
 import ScrollBody from '../../components/layout/ScrollBody.js';
@@ -20,7 +21,7 @@ import LineSummary from './LineSummary.js';
 import ResolvedCard from './ResolvedCard.js';
 
 /** Route parameters: `claimId`, and `lineItemId` to edit a line or `prefilledLine` to start from. */
-export default function LineEditorScreen({ navigation, route }) {
+export default function LineEditorScreen({ route }) {
   const { claimId, lineItemId, prefilledLine } = route.params;
   const { decimalSeparator } = useDependencies();
   const { addLineItem, updateLineItem } = useActions();
@@ -33,7 +34,7 @@ export default function LineEditorScreen({ navigation, route }) {
   const initialLine = savedLine ?? prefilledLine;
   const validateValues = (values) => validateLineForm(values, { decimalSeparator, otherLineItems });
 
-  const { form, isSaving, submitForm, runAndExit } = useEditor({
+  const { form, isSaving, submitForm, runTask, closeEditor } = useEditor({
     defaultValues: initialLine
       ? buildLineValues(initialLine, decimalSeparator)
       : buildNewLineValues(claim),
@@ -41,19 +42,18 @@ export default function LineEditorScreen({ navigation, route }) {
     validateValues,
   });
 
-  const goBack = () => navigation.goBack();
   const writeLine = (fields) =>
     savedLine ? updateLineItem(claimId, lineItemId, fields) : addLineItem(claimId, fields);
 
   async function saveAndClose(fields) {
     await writeLine(fields);
-    return goBack;
+    closeEditor();
   }
 
   async function saveAndAddLine(fields, nextLine) {
     await writeLine(fields);
     reportSuccess('Line saved');
-    return () => navigation.replace('LineEditor', { claimId, prefilledLine: nextLine });
+    closeEditor(StackActions.replace('LineEditor', { claimId, prefilledLine: nextLine }));
   }
 
   const saveAndAddComplement = (fields) =>
@@ -61,7 +61,7 @@ export default function LineEditorScreen({ navigation, route }) {
 
   async function deleteAndClose() {
     await deleteLine(savedLine);
-    return goBack;
+    closeEditor();
   }
 
   return (
@@ -97,7 +97,7 @@ export default function LineEditorScreen({ navigation, route }) {
             title="Delete Line"
             icon="trash-outline"
             variant="dangerOutline"
-            onPress={() => runAndExit(deleteAndClose)}
+            onPress={() => runTask(deleteAndClose)}
           />
         )}
       </ScrollBody>

@@ -2,7 +2,7 @@ import ActionButton from '../../components/buttons/ActionButton.js';
 import FormTextField from '../../components/fields/FormTextField.js';
 import ScrollBody from '../../components/layout/ScrollBody.js';
 import SectionCard from '../../components/layout/SectionCard.js';
-import { useConfirmation } from '../../context/ConfirmationContext.js';
+import { useConfirmation } from '../../context/DialogContext.js';
 import { useActions, useSettings, useStoreValue } from '../../context/StoreContext.js';
 import { validateSettingsForm } from '../../domain/forms/settingsForm.js';
 import { hasAnyClaim } from '../../store/state.js';
@@ -20,14 +20,14 @@ function buildCurrencyDialog(previousCurrency, currency) {
   };
 }
 
-export default function SettingEditorScreen({ navigation, route }) {
+export default function SettingEditorScreen({ route }) {
   const { name } = route.params;
   const { label, hint, inputProps } = SETTING_FIELDS[name];
   const settings = useSettings();
   const hasClaims = useStoreValue(hasAnyClaim);
   const { updateSettings } = useActions();
   const requestConfirmation = useConfirmation();
-  const { form, isSaving, submitForm } = useEditor({
+  const { form, isSaving, submitForm, closeEditor } = useEditor({
     defaultValues: { [name]: String(settings[name]) },
     validateValues: validateSettingsForm,
   });
@@ -35,10 +35,10 @@ export default function SettingEditorScreen({ navigation, route }) {
   async function saveSetting(fields) {
     if (name === 'currency' && hasClaims && fields.currency !== settings.currency) {
       const dialog = buildCurrencyDialog(settings.currency, fields.currency);
-      if (!(await requestConfirmation(dialog))) return undefined;
+      if (!(await requestConfirmation(dialog))) return;
     }
     await updateSettings(fields);
-    return () => navigation.goBack();
+    closeEditor();
   }
 
   const submitSetting = () => submitForm(saveSetting);

@@ -1,14 +1,13 @@
 import appConfig from '../../../app.json';
 import AppText from '../../components/display/AppText.js';
-import Icon from '../../components/display/Icon.js';
 import ScrollBody from '../../components/layout/ScrollBody.js';
 import TitledSection from '../../components/layout/TitledSection.js';
 import ListRow from '../../components/lists/ListRow.js';
 import RowGroup from '../../components/lists/RowGroup.js';
 import { useSettings } from '../../context/StoreContext.js';
-import { colors } from '../../theme/index.js';
 import { truncateText } from '../../utils/text.js';
 import TabScreenFrame from '../shared/frames/TabScreenFrame.js';
+import DataSection from './DataSection.js';
 import { SETTING_FIELDS } from './settingFields.js';
 
 const SETTING_NAMES_BY_GROUP = {
@@ -63,23 +62,7 @@ export default function SettingsScreen({ navigation }) {
             </RowGroup>
           </TitledSection>
         ))}
-        <TitledSection title="Your data" isFlush>
-          <RowGroup>
-            <ListRow
-              leading={<Icon name="share-outline" color={colors.primary} />}
-              title="Export CSV"
-              hasChevron
-              onPress={() => navigation.navigate('Export')}
-            />
-            <ListRow
-              leading={<Icon name="trash-outline" color={colors.danger} />}
-              title="Delete all data"
-              titleColor={colors.danger}
-              hasChevron
-              onPress={() => navigation.navigate('DeleteData')}
-            />
-          </RowGroup>
-        </TitledSection>
+        <DataSection />
         <AppText variant="caption" isCentered>
           Dockslip {appConfig.expo.version} · Never uploads your records.
         </AppText>

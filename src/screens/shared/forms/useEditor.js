@@ -1,7 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { CommonActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import useValidatedForm from '../../../components/fields/useValidatedForm.js';
-import { useConfirmation } from '../../../context/ConfirmationContext.js';
+import { useConfirmation } from '../../../context/DialogContext.js';
 import useGuardedAction from './useGuardedAction.js';
 
 const DISCARD_DIALOG = {
@@ -16,19 +16,20 @@ const DISCARD_DIALOG = {
  * The form of an editor screen, with a confirmation before Cancel, Back or a swipe discards input.
  * `hasUnsavedDefaults` marks `defaultValues` themselves as unsaved input.
  *
- * `submitForm(task)` validates and calls `task(fields)`; `runAndExit(task)` skips the validation.
- * A task resolves to the function that leaves the screen, or to nothing to stay on it.
+ * `submitForm(task)` validates and calls `task(fields)`; `runTask(task)` skips the validation. A task
+ * that has saved calls `closeEditor`, with a navigation action unless it goes back.
  */
 export default function useEditor({ hasUnsavedDefaults = false, onDiscard, ...formOptions }) {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const form = useValidatedForm(formOptions);
   const { runAction, isBusy } = useGuardedAction();
-  const [exit, setExit] = useState(null);
-  const hasExitedRef = useRef(false);
+  const [pendingNavigation, setPendingNavigation] = useState(null);
+  // Also stops a tap that arrives before the render that shows `pendingNavigation`.
+  const isClosedRef = useRef(false);
 
   const hasUnsavedInput = form.formState.isDirty || hasUnsavedDefaults;
-  usePreventRemove(hasUnsavedInput && !exit, async ({ data }) => {
+  usePreventRemove(hasUnsavedInput && !pendingNavigation, async ({ data }) => {
     if (isBusy || !(await requestConfirmation(DISCARD_DIALOG))) return;
     await onDiscard?.();
     navigation.dispatch(data.action);
@@ -36,23 +37,23 @@ export default function useEditor({ hasUnsavedDefaults = false, onDiscard, ...fo
 
   // Navigation waits for the render that lifts usePreventRemove, which would otherwise block it.
   useEffect(() => {
-    exit?.leaveScreen();
-  }, [exit]);
+    if (pendingNavigation) navigation.dispatch(pendingNavigation);
+  }, [navigation, pendingNavigation]);
 
-  function runAndExit(task) {
-    return runAction(async () => {
-      if (hasExitedRef.current) return;
-      const leaveScreen = await task();
-      if (!leaveScreen) return;
-      hasExitedRef.current = true;
-      setExit({ leaveScreen });
-    });
+  function runTask(task) {
+    if (!isClosedRef.current) runAction(task);
+  }
+
+  function closeEditor(action = CommonActions.goBack()) {
+    isClosedRef.current = true;
+    setPendingNavigation(action);
   }
 
   return {
     form,
-    isSaving: isBusy || exit !== null,
-    runAndExit,
-    submitForm: (task) => form.handleSubmit((fields) => runAndExit(() => task(fields)))(),
+    isSaving: isBusy || pendingNavigation !== null,
+    runTask,
+    submitForm: (task) => form.handleSubmit((fields) => runTask(() => task(fields)))(),
+    closeEditor,
   };
 }

@@ -2,11 +2,11 @@ import { useRef, useState } from 'react';
 import { useToast } from '../../../context/ToastContext.js';
 
 /**
- * Returns `runAction(action)`, which ignores calls while an earlier action is pending, so that a
- * double tap acts once. A rejection goes to `onError`, or to a toast by default.
+ * Returns `runAction(action)`, which ignores calls while an earlier action is pending. A rejection
+ * goes to `onError`, which must log it, or to a toast by default.
  */
 export default function useGuardedAction(onError) {
-  const { reportWriteError, clearFailure } = useToast();
+  const { reportError, clearFailure } = useToast();
   const [isBusy, setIsBusy] = useState(false);
   const isPendingRef = useRef(false);
 
@@ -18,7 +18,7 @@ export default function useGuardedAction(onError) {
     try {
       await action();
     } catch (error) {
-      (onError ?? reportWriteError)(error);
+      (onError ?? reportError)(error);
     } finally {
       isPendingRef.current = false;
       setIsBusy(false);

@@ -1,11 +1,16 @@
 import { useState } from 'react';
-import { describeWriteError } from '../../../context/ToastContext.js';
+import { useDependencies } from '../../../context/DependenciesContext.js';
+import { describeError } from '../../../context/ToastContext.js';
 import useGuardedAction from './useGuardedAction.js';
 
 /** `runAndClose(write)` closes a sheet on success. On failure the sheet shows `errorMessage`. */
 export default function useSheetAction(onClose) {
+  const { logError } = useDependencies();
   const [error, setError] = useState(null);
-  const { runAction, isBusy } = useGuardedAction(setError);
+  const { runAction, isBusy } = useGuardedAction((caughtError) => {
+    logError(caughtError);
+    setError(caughtError);
+  });
 
   function runAndClose(writeChange) {
     return runAction(async () => {
@@ -15,5 +20,5 @@ export default function useSheetAction(onClose) {
     });
   }
 
-  return { runAndClose, isBusy, errorMessage: error && describeWriteError(error) };
+  return { runAndClose, isBusy, errorMessage: error && describeError(error) };
 }

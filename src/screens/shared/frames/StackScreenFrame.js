@@ -8,7 +8,13 @@ import { colors, spacing } from '../../../theme/index.js';
 import FocusedToastOutlet from './FocusedToastOutlet.js';
 
 /** The frame of a pushed screen. An editor has Cancel where other screens have Back. */
-export default function StackScreenFrame({ title, isEditor = false, trailing, footer, children }) {
+export default function StackScreenFrame({
+  title,
+  isEditor = false,
+  trailing,
+  children,
+  ...frameProps
+}) {
   const navigation = useNavigation();
   const goBack = () => navigation.goBack();
 
@@ -28,7 +34,7 @@ export default function StackScreenFrame({ title, isEditor = false, trailing, fo
     <ScreenFrame
       topBar={<TopBar title={title} leading={leading} trailing={trailing} />}
       overlay={<FocusedToastOutlet />}
-      footer={footer}
+      {...frameProps}
     >
       {children}
     </ScreenFrame>

@@ -1,0 +1,17 @@
+import { formatMoney } from '../utils/money.js';
+import { formatInteger } from '../utils/quantity.js';
+import { useDependencies } from './DependenciesContext.js';
+import { useSettings } from './StoreContext.js';
+
+/** Returns formatters for a screen, which follow the phone's separator and the currency setting. */
+export default function useNumberFormat() {
+  const { decimalSeparator } = useDependencies();
+  const { currency } = useSettings();
+  return {
+    currency,
+    decimalSeparator,
+    formatMoney: (amountMinor) =>
+      formatMoney(amountMinor, currency, decimalSeparator).replace('-', '−'),
+    formatQuantity: (quantity) => formatInteger(quantity, decimalSeparator),
+  };
+}

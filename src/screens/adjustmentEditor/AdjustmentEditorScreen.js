@@ -1,0 +1,5 @@
+import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
+
+export default function AdjustmentEditorScreen() {
+  return <StackScreenFrame title="AdjustmentEditor" />;
+}
