@@ -1,5 +1,5 @@
 import * as limits from '../../src/domain/limits.js';
-import { addCalendarDays } from '../../src/utils/calendarDate.js';
+import { addCalendarDays, convertToLocalNoon } from '../../src/utils/calendarDate.js';
 import { MAX_AMOUNT_MINOR } from '../../src/utils/money.js';
 import { MAX_QUANTITY } from '../../src/utils/quantity.js';
 import { buildClaim } from './buildClaim.js';
@@ -24,6 +24,13 @@ function buildLimitLines() {
   return lines;
 }
 
+function buildLimitAdjustments() {
+  return Array.from({ length: limits.MAX_ADJUSTMENT_COUNT }, (_, index) => ({
+    label: fillText(`Item ${index + 1} on the repair shop’s invoice`),
+    amountMinor: index % 2 === 0 ? limits.MAX_UNIT_VALUE_MINOR : -limits.MAX_UNIT_VALUE_MINOR,
+  }));
+}
+
 /** Returns an overdue claim that is at every limit at once. */
 export function buildLimitClaim(today, generateId) {
   const customEvidence = Array.from(
@@ -44,13 +51,20 @@ export function buildLimitClaim(today, generateId) {
       receiver: fillText('Second shift receiving supervisor'),
       location: fillText('North annex overflow yard'),
       carrierContact: fillText('Regional claims desk, (555) 010-0142'),
+      referenceNumber: fillText('PO 55102-000417'),
+      origin: fillText('Building 14, Example Industrial Park'),
+      weight: fillText('41,200 lb including pallets'),
+      carrierClaimNumber: '6'.repeat(limits.MAX_SINGLE_LINE_LENGTH),
+      shipDate: addCalendarDays(today, -1504),
       deliveryDate: addCalendarDays(today, -1500),
+      discoveredDate: addCalendarDays(today, -1498),
       dueDate: addCalendarDays(today, -1230),
       nextAction: fillText('Call the terminal about the inspection'),
       nextActionDate: addCalendarDays(today, -400),
       notes: fillText('The trailer door was bowed on arrival.', limits.MAX_MULTILINE_LENGTH),
       estimatedValueOverrideMinor: MAX_AMOUNT_MINOR,
       lines: buildLimitLines(),
+      adjustments: buildLimitAdjustments(),
       customEvidence,
       missing: customEvidence.map(({ label }) => label),
     },
@@ -58,11 +72,34 @@ export function buildLimitClaim(today, generateId) {
   );
 }
 
-/** The limit claim, with enough other claims to make the Board's sections expandable. */
+/** The limit claim at three stages, with the longest log entry on each, and the typical sample. */
 export function buildExtremeSample(today, generateId) {
-  const otherClaims = [1, 2, 3].flatMap(() => buildTypicalSample(today, generateId).claims);
+  const getTime = (dayOffset) =>
+    convertToLocalNoon(addCalendarDays(today, dayOffset)).toISOString();
+  const limitClaims = [
+    {},
+    { status: 'acknowledged', filedAt: getTime(-1100) },
+    {
+      status: 'paid',
+      filedAt: getTime(-1100),
+      closedAt: getTime(-1),
+      amountReceivedMinor: MAX_AMOUNT_MINOR,
+      nextAction: null,
+      nextActionDate: null,
+    },
+  ].map((fields) => ({ ...buildLimitClaim(today, generateId), ...fields }));
+  const limitNotes = limitClaims.map(({ id }) => ({
+    id: generateId(),
+    claimId: id,
+    at: getTime(-1),
+    kind: 'note',
+    detail: fillText('Called the claims desk again.', limits.MAX_MULTILINE_LENGTH),
+  }));
+
+  const { claims, noteEntries } = buildTypicalSample(today, generateId);
   return {
-    claims: [buildLimitClaim(today, generateId), ...otherClaims],
+    claims: [...limitClaims, ...claims],
+    noteEntries: [...limitNotes, ...noteEntries],
     settings: {
       ...SAMPLE_SETTINGS,
       currency: 'CHF',
