@@ -1,30 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import TextButton from '../../components/buttons/TextButton.js';
 import IconTile from '../../components/display/IconTile.js';
 import TitledSection from '../../components/layout/TitledSection.js';
 import ExpandableRows from '../../components/lists/ExpandableRows.js';
 import ListRow from '../../components/lists/ListRow.js';
-import { useToast } from '../../context/ToastContext.js';
-import { MAX_LINE_ITEM_COUNT } from '../../domain/limits.js';
-import { RULE_MESSAGES } from '../../domain/ruleError.js';
+import useAddLine from '../shared/claims/useAddLine.js';
 import LineItemRow from './LineItemRow.js';
 
 const COLLAPSED_LINE_COUNT = 10;
 
 function LineItemsSection({ claimId, lineItems }) {
-  const navigation = useNavigation();
-  const { reportFailure } = useToast();
-
-  function openNewLine() {
-    if (lineItems.length >= MAX_LINE_ITEM_COUNT) reportFailure(RULE_MESSAGES.lineItemLimit);
-    else navigation.navigate('LineEditor', { claimId });
-  }
+  const addLine = useAddLine(claimId, lineItems.length);
 
   return (
     <TitledSection
       title="Line items"
-      action={<TextButton title="Add line" icon="add" onPress={openNewLine} />}
+      action={<TextButton title="Add line" icon="add" onPress={addLine} />}
       isFlush
     >
       {lineItems.length === 0 && (
@@ -33,7 +24,7 @@ function LineItemsSection({ claimId, lineItems }) {
           title="No line items yet"
           subtitle="List what was damaged, short or rejected."
           hasChevron
-          onPress={openNewLine}
+          onPress={addLine}
         />
       )}
       <ExpandableRows
