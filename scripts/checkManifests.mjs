@@ -63,15 +63,23 @@ const listPermissions = (buildType) =>
 assert.deepEqual(listPermissions('release'), [], 'The release build requests permissions');
 assert.ok(listPermissions('debug').includes(INTERNET), 'The debug build lacks INTERNET');
 assert.match(readManifest('main'), /android:allowBackup="false"/);
+assert.match(
+  readProjectFile('android/app/src/main/res/values/strings.xml'),
+  /name="ExpoLocalization_supportsRTL"[^>]*>false</,
+  'A right-to-left language would mirror the layout',
+);
 console.log(
   `android: no release permission (${libraryManifests.length} library manifests), no backup`,
 );
 
 const infoPlist = readProjectFile('ios/Dockslip/Info.plist');
 assert.match(infoPlist, /ITSAppUsesNonExemptEncryption<\/key>\s*<false\/>/);
+// An app built with Xcode 27 crashes at launch without the scene life cycle.
+assert.match(infoPlist, /UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/);
+assert.match(readProjectFile('ios/Dockslip/AppDelegate.swift'), /ExpoReactNativeFactoryProvider/);
 assert.doesNotMatch(infoPlist, /UsageDescription/);
 assert.match(
   readProjectFile('ios/Dockslip/PrivacyInfo.xcprivacy'),
   /NSPrivacyTracking<\/key>\s*<false\/>/,
 );
-console.log('ios: no permission prompt, no tracking, exempt encryption');
+console.log('ios: no permission prompt, no tracking, exempt encryption, scene life cycle');
