@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import TouchTarget from '../components/buttons/TouchTarget.js';
 import Icon from '../components/display/Icon.js';
 import BoardScreen from '../screens/board/BoardScreen.js';
 import ClaimsScreen from '../screens/claims/ClaimsScreen.js';
@@ -10,6 +11,27 @@ const Tabs = createBottomTabNavigator();
 
 const ICON_BY_ROUTE = { Board: 'speedometer', Claims: 'file-tray-full', Settings: 'settings' };
 
+/** Replaces the library's button, so that a tab has the double tap guard too. */
+function renderTabButton({
+  'aria-label': label,
+  'aria-selected': isSelected,
+  onPress,
+  style,
+  children,
+}) {
+  return (
+    <TouchTarget
+      role="tab"
+      label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={style}
+    >
+      {children}
+    </TouchTarget>
+  );
+}
+
 export default function TabNavigator() {
   const insets = useSafeAreaInsets();
 
@@ -18,6 +40,7 @@ export default function TabNavigator() {
     tabBarAccessibilityLabel: route.name,
     tabBarActiveTintColor: colors.primary,
     tabBarInactiveTintColor: colors.placeholder,
+    tabBarButton: renderTabButton,
     tabBarAllowFontScaling: false,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: { ...typography.chip, fontFamily: 'System' },

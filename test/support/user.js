@@ -47,6 +47,18 @@ export async function doubleTapControl(label) {
   });
 }
 
+/** Touches the control at `pageY`, as a finger does; `tapControls` activates it without a touch. */
+export async function touchControl(label, pageY = 300) {
+  const control = getControl(label);
+  const nativeEvent = { pageX: 100, pageY, timestamp: Date.now() };
+  fireEvent(control, 'startShouldSetResponderCapture', { nativeEvent });
+  await fireAndSettle(
+    control,
+    control.type === 'View' ? 'press' : 'valueChange',
+    !control.props.value,
+  );
+}
+
 export async function fillFields(textByLabel) {
   for (const [label, text] of Object.entries(textByLabel)) {
     await fireAndSettle(getControl(label), 'changeText', text);
@@ -68,7 +80,9 @@ export async function chooseOption(label, value) {
     await tapControls('Done');
   } else {
     const pickers = screen.UNSAFE_getAllByType(Picker);
-    const picker = pickers.findLast(({ props }) => props.accessibilityLabel === label);
+    const picker = pickers.findLast(({ props }) =>
+      props.accessibilityLabel.startsWith(`${label}, `),
+    );
     await fireAndSettle(picker, 'valueChange', value);
   }
 }

@@ -47,7 +47,7 @@ function DropdownPicker({ label, options, value, onChange, children }) {
       <View aria-hidden>{children}</View>
       <Picker
         mode="dropdown"
-        accessibilityLabel={label}
+        accessibilityLabel={`${label}, ${options[value]}`}
         selectedValue={value}
         onValueChange={(selectedValue) => onChange(selectedValue)}
         style={styles.dropdown}

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { Animated, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { colors } from '../../theme/index.js';
 import TouchTarget from '../buttons/TouchTarget.js';
@@ -57,9 +57,8 @@ export default function SwipeToDeleteRow({ name, onDelete, renderRow }) {
         <Animated.View style={[styles.row, { transform: [{ translateX }] }]}>
           {renderRow(isOpen)}
           {isOpen && (
-            <Pressable
-              role="button"
-              aria-label="Hide Delete"
+            <TouchTarget
+              label="Hide Delete"
               onPress={() => snapRow(false)}
               style={StyleSheet.absoluteFill}
             />

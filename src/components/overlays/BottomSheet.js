@@ -1,7 +1,8 @@
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, contentColumn, radii, spacing } from '../../theme/index.js';
 import IconButton from '../buttons/IconButton.js';
+import TouchTarget from '../buttons/TouchTarget.js';
 import AppText from '../display/AppText.js';
 import ScrollBody from '../layout/ScrollBody.js';
 import useKeyboardVisibility from '../layout/useKeyboardVisibility.js';
@@ -15,13 +16,19 @@ export default function BottomSheet({ title, footer, isFlush = false, onClose, c
   return (
     <OverlayModal label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <Pressable
+        <TouchTarget
+          role="none"
           accessible={false}
           tabIndex={-1}
           onPress={onClose}
           style={[styles.dismissArea, { minHeight: insets.top + spacing.lg }]}
         />
-        <View style={[styles.sheet, { paddingBottom }]}>
+        <View
+          style={[
+            styles.sheet,
+            { paddingBottom, paddingLeft: insets.left, paddingRight: insets.right },
+          ]}
+        >
           <View style={styles.header}>
             <AppText role="heading" variant="title" numberOfLines={2}>
               {title}
@@ -61,7 +68,7 @@ const styles = StyleSheet.create({
   },
   // On a phone, a growing ScrollView would stretch the sheet to the full height.
   scroller: { flexGrow: 0 },
-  content: { paddingVertical: spacing.sm },
+  content: { paddingTop: spacing.sm, paddingBottom: spacing.sm },
   flushContent: { paddingHorizontal: 0, gap: spacing.sm },
   footer: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
 });
