@@ -3,6 +3,7 @@ import { spacing, tones } from '../../theme/index.js';
 import TextButton from '../buttons/TextButton.js';
 import AppText from '../display/AppText.js';
 import Icon from '../display/Icon.js';
+import useAnnouncement from './useAnnouncement.js';
 
 const ICON_BY_TONE = {
   danger: 'alert-circle',
@@ -21,8 +22,9 @@ export default function NoticeBanner({
   style,
 }) {
   const { text, tint } = tones[tone];
+  const announcementProps = useAnnouncement(title);
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: tint }, style]}>
+    <View {...announcementProps} style={[styles.banner, { backgroundColor: tint }, style]}>
       <Icon name={icon} color={text} />
       <View style={styles.content}>
         <AppText variant="label" color={text} style={styles.title}>

@@ -1,12 +1,20 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, shadows, spacing } from '../../theme/index.js';
+import { colors, radii, spacing } from '../../theme/index.js';
 import TextButton from '../buttons/TextButton.js';
 import TouchTarget from '../buttons/TouchTarget.js';
 import IconText from '../display/IconText.js';
+import useAnnouncement from './useAnnouncement.js';
 
-export default function ToastBanner({ message, isError = false, onUndo, onDismiss }) {
+export default function ToastBanner({
+  message,
+  isError = false,
+  actionTitle,
+  onAction,
+  onDismiss,
+}) {
+  const announcementProps = useAnnouncement(message);
   return (
-    <View role="alert" style={[styles.toast, isError && styles.error]}>
+    <View role="alert" {...announcementProps} style={[styles.toast, isError && styles.error]}>
       <TouchTarget
         accessibilityHint="Dismisses this message"
         onPress={onDismiss}
@@ -20,8 +28,13 @@ export default function ToastBanner({ message, isError = false, onUndo, onDismis
           {message}
         </IconText>
       </TouchTarget>
-      {onUndo && (
-        <TextButton title="Undo" variant="heading" color={colors.inverseText} onPress={onUndo} />
+      {onAction && (
+        <TextButton
+          title={actionTitle}
+          variant="heading"
+          color={colors.inverseText}
+          onPress={onAction}
+        />
       )}
     </View>
   );
@@ -32,10 +45,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    marginHorizontal: spacing.lg,
+    marginVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.text,
     borderRadius: radii.button,
-    boxShadow: shadows.floating,
   },
   error: { backgroundColor: colors.danger },
   message: { flex: 1, paddingVertical: spacing.md },

@@ -3,8 +3,16 @@ import { spacing } from '../../theme/index.js';
 import AppText from '../display/AppText.js';
 import FieldMessage from './FieldMessage.js';
 
-/** The label above a control, and its error or hint below. The control has its own aria-label. */
-export default function FieldFrame({ ref, label, isRequired = false, error, hint, children }) {
+/** The label above a control, and its error or hint below, then `footer`. The control has its own aria-label. */
+export default function FieldFrame({
+  ref,
+  label,
+  isRequired = false,
+  error,
+  hint,
+  footer,
+  children,
+}) {
   return (
     <View ref={ref} collapsable={false} style={styles.frame}>
       <AppText variant="label" aria-hidden>
@@ -13,6 +21,7 @@ export default function FieldFrame({ ref, label, isRequired = false, error, hint
       {children}
       {error && <FieldMessage message={error} />}
       {!error && hint && <AppText variant="caption">{hint}</AppText>}
+      {footer}
     </View>
   );
 }

@@ -1,17 +1,16 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { View } from 'react-native';
 import { tones } from '../../theme/index.js';
 import IconText from '../display/IconText.js';
+import useAnnouncement from '../feedback/useAnnouncement.js';
 
 /** An error or a warning below a field, announced to screen readers when it appears. */
 export default function FieldMessage({ message, tone = 'danger' }) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  const announcementProps = useAnnouncement(message);
   return (
-    <IconText role="alert" icon="alert-circle" variant="caption" color={tones[tone].emphasis}>
-      {message}
-    </IconText>
+    <View {...announcementProps}>
+      <IconText role="alert" icon="alert-circle" variant="caption" color={tones[tone].emphasis}>
+        {message}
+      </IconText>
+    </View>
   );
 }

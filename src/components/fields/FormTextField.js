@@ -13,7 +13,8 @@ export const IDENTIFIER_INPUT_PROPS = {
 
 /**
  * Return moves the focus to `nextName`. `formatText` rewrites the text on blur. With
- * `isErrorHidden` the caller shows the message, and the field only its red border.
+ * `isErrorHidden` the caller shows the message, and the field only its red border;
+ * `scrollTargetRef` is then the view that holds both.
  */
 export default function FormTextField({
   form,
@@ -26,12 +27,14 @@ export default function FormTextField({
   multiline = false,
   formatText = (text) => text,
   onTextEdited,
+  scrollTargetRef,
   children,
   ...inputProps
 }) {
   const { field, fieldState } = useController({ control: form.control, name });
   const error = fieldState.error?.message;
   const frameRef = useRef(null);
+  const targetRef = scrollTargetRef ?? frameRef;
   const inputRef = useRef(null);
   const scrollIntoView = useScrollIntoView();
 
@@ -41,10 +44,10 @@ export default function FormTextField({
     () => ({
       focus() {
         inputRef.current.focus();
-        scrollIntoView(frameRef.current);
+        scrollIntoView(targetRef.current);
       },
     }),
-    [scrollIntoView],
+    [scrollIntoView, targetRef],
   );
 
   function handleChangeText(text) {
@@ -75,6 +78,7 @@ export default function FormTextField({
       isRequired={isRequired}
       error={isErrorHidden ? undefined : error}
       hint={hint}
+      footer={children}
     >
       <BoxedInput
         ref={inputRef}
@@ -84,12 +88,11 @@ export default function FormTextField({
         isInvalid={Boolean(error)}
         multiline={multiline}
         onChangeText={handleChangeText}
-        onFocus={() => scrollIntoView(frameRef.current)}
+        onFocus={() => scrollIntoView(targetRef.current)}
         onBlur={handleBlur}
         {...(!multiline && returnKeyProps)}
         {...inputProps}
       />
-      {children}
     </FieldFrame>
   );
 }

@@ -4,33 +4,39 @@ import { colors, contentColumn, spacing } from '../../theme/index.js';
 import useKeyboardVisibility from './useKeyboardVisibility.js';
 
 /**
+ * From the top: `topBar`, the body with `overlay` floating over it, `toast`, `banner` and `footer`.
+ * The toast takes its own space, so that it covers no control.
+ *
  * Android is edge-to-edge and does not resize the window for the keyboard, so both platforms use
  * padding. The frame includes the top bar and starts at the top of the window, so needs no offset.
- * `overlay` floats above the footer, and therefore above the keyboard. `banner` sits directly
- * on the footer.
  */
 export default function ScreenFrame({
   topBar,
+  overlay,
+  toast,
   banner,
   footer,
-  overlay,
   hasTabBar = false,
   children,
 }) {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardVisibility();
   const bottomInset = hasTabBar || isKeyboardVisible ? 0 : insets.bottom;
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
       {topBar}
-      <View style={[styles.body, !footer && { marginBottom: bottomInset }]}>
-        {children}
-        <View style={styles.overlay}>{overlay}</View>
+      <View style={[styles.body, sideInsets, !footer && { marginBottom: bottomInset }]}>
+        <View style={styles.body}>
+          {children}
+          <View style={styles.overlay}>{overlay}</View>
+        </View>
+        <View style={contentColumn}>{toast}</View>
+        {banner}
       </View>
-      {banner}
       {footer && (
-        <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+        <View style={[styles.footer, sideInsets, { paddingBottom: bottomInset }]}>
           <View style={styles.footerContent}>{footer}</View>
         </View>
       )}
@@ -45,7 +51,6 @@ const styles = StyleSheet.create({
     ...contentColumn,
     position: 'absolute',
     bottom: spacing.lg,
-    gap: spacing.md,
     paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },

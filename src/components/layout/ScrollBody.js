@@ -2,6 +2,9 @@ import { createContext, useCallback, useContext, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { contentColumn, spacing } from '../../theme/index.js';
 
+// The space that a toast takes at the end of a screen, so that the last controls stay in view.
+const TOAST_CLEARANCE = 72;
+
 const ScrollIntoViewContext = createContext(() => {});
 
 /** Returns `scrollIntoView(view)`, which scrolls the enclosing ScrollBody until `view` is visible. */
@@ -47,7 +50,10 @@ export default function ScrollBody({ style, contentStyle, children }) {
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onLayout={handleLayout}
+      onScrollBeginDrag={() => scrollIntoView(null)}
       onScroll={handleScroll}
+      // An error that appears below the tracked field makes it taller.
+      onContentSizeChange={() => scrollIntoView(trackedViewRef.current)}
       style={style}
       contentContainerStyle={styles.container}
     >
@@ -60,5 +66,11 @@ export default function ScrollBody({ style, contentStyle, children }) {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
-  content: { ...contentColumn, flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  content: {
+    ...contentColumn,
+    flexGrow: 1,
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingBottom: TOAST_CLEARANCE,
+  },
 });

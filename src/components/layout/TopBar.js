@@ -7,7 +7,12 @@ import AppText from '../display/AppText.js';
 export default function TopBar({ title, isLarge = false, leading, trailing }) {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, { paddingTop: insets.top }]}>
+    <View
+      style={[
+        styles.bar,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
       <View style={styles.content}>
         {isLarge ? leading : <View style={styles.side}>{leading}</View>}
         <AppText

@@ -41,7 +41,11 @@ export default function ClaimDetailScreen({ navigation, route }) {
           />
         )}
         <HeaderCard claim={claim} />
-        <LineItemsSection claimId={claimId} lineItems={claim.lineItems} />
+        <LineItemsSection
+          claimId={claimId}
+          lineItems={claim.lineItems}
+          adjustments={claim.adjustments}
+        />
         <EvidenceSection claimId={claimId} evidenceItems={claim.evidenceItems} />
         {/* Below the checklist, so that its rows do not move under a finger when this appears. */}
         {canMarkReady(claim) && <MarkReadyNotice claimId={claimId} />}

@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import IconButton from '../../../components/buttons/IconButton.js';
 import TouchTarget from '../../../components/buttons/TouchTarget.js';
 import AppText from '../../../components/display/AppText.js';
 import Icon from '../../../components/display/Icon.js';
@@ -10,11 +11,23 @@ import { useScrollIntoView } from '../../../components/layout/ScrollBody.js';
 import { useDependencies } from '../../../context/DependenciesContext.js';
 import { useToast } from '../../../context/ToastContext.js';
 import { useToday } from '../../../context/TodayContext.js';
-import { colors } from '../../../theme/index.js';
+import { colors, spacing } from '../../../theme/index.js';
 import { formatDate } from '../../../utils/calendarDate.js';
 
-/** `onChanged(date)` is called only if the chosen date differs from the current one. */
-export default function FormDateField({ form, name, label, isRequired, onChanged, children }) {
+/**
+ * `onChanged(date)` is called only if the chosen date differs from the current one. With
+ * `isClearable`, a button sets the value back to null.
+ */
+export default function FormDateField({
+  form,
+  name,
+  label,
+  hint,
+  isRequired,
+  isClearable = false,
+  onChanged,
+  children,
+}) {
   const { DateDialog } = useDependencies();
   const { reportFailure } = useToast();
   const today = useToday();
@@ -40,22 +53,49 @@ export default function FormDateField({ form, name, label, isRequired, onChanged
     onChanged?.(date);
   }
 
-  function reportDialogError() {
+  function reportDialogError(dialogError) {
     setIsOpen(false);
-    reportFailure('Couldn’t open the calendar. Try again.');
+    reportFailure('Couldn’t open the calendar. Try again.', dialogError);
   }
 
   const dateText = field.value ? formatDate(field.value) : 'No date';
+  const hasClearButton = isClearable && field.value !== null;
   const error = fieldState.error?.message;
   return (
-    <FieldFrame ref={frameRef} label={label} isRequired={isRequired} error={error}>
-      <TouchTarget label={`${label}, ${dateText}`} onPress={openDialog}>
-        <FieldBox isFocused={isOpen} isInvalid={Boolean(error)}>
-          <AppText color={field.value ? colors.text : colors.placeholder}>{dateText}</AppText>
-          <Icon name="calendar-outline" />
-        </FieldBox>
-      </TouchTarget>
-      {children}
+    <FieldFrame
+      ref={frameRef}
+      label={label}
+      isRequired={isRequired}
+      error={error}
+      hint={hint}
+      footer={children}
+    >
+      <View>
+        <TouchTarget
+          label={`${label}, ${dateText}`}
+          accessibilityHint={error ?? hint}
+          onPress={openDialog}
+        >
+          <FieldBox isFocused={isOpen} isInvalid={Boolean(error)}>
+            <AppText
+              color={field.value ? colors.text : colors.placeholder}
+              style={hasClearButton && styles.clearableText}
+            >
+              {dateText}
+            </AppText>
+            {!hasClearButton && <Icon name="calendar-outline" />}
+          </FieldBox>
+        </TouchTarget>
+        {hasClearButton && (
+          <IconButton
+            icon="close-circle"
+            size={20}
+            label={`Clear ${label}`}
+            onPress={() => selectDate(null)}
+            style={styles.clearButton}
+          />
+        )}
+      </View>
       {isOpen && (
         <DateDialog
           title={label}
@@ -68,3 +108,8 @@ export default function FormDateField({ form, name, label, isRequired, onChanged
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  clearableText: { marginRight: spacing.xl },
+  clearButton: { position: 'absolute', top: 0, right: 0, bottom: 0 },
+});

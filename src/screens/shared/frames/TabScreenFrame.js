@@ -6,21 +6,17 @@ import FocusedToastOutlet from './FocusedToastOutlet.js';
 
 export default function TabScreenFrame({ hasNewClaimButton = false, children, ...topBarProps }) {
   const navigation = useNavigation();
-  const overlay = (
-    <>
-      <FocusedToastOutlet />
-      {hasNewClaimButton && (
-        <FloatingButton
-          title="New Claim"
-          icon="add"
-          onPress={() => navigation.navigate('NewClaim')}
-        />
-      )}
-    </>
+  const newClaimButton = hasNewClaimButton && (
+    <FloatingButton title="New Claim" icon="add" onPress={() => navigation.navigate('NewClaim')} />
   );
 
   return (
-    <ScreenFrame hasTabBar topBar={<TopBar isLarge {...topBarProps} />} overlay={overlay}>
+    <ScreenFrame
+      hasTabBar
+      topBar={<TopBar isLarge {...topBarProps} />}
+      overlay={newClaimButton}
+      toast={<FocusedToastOutlet />}
+    >
       {children}
     </ScreenFrame>
   );
