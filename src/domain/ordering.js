@@ -1,19 +1,5 @@
-import { memoizeByIdentity } from '../utils/records.js';
 import { compareText } from '../utils/text.js';
-import { hasRunningDeadline } from './status.js';
-import { calculateEstimatedValue } from './value.js';
-
-function createSortKeys(claim) {
-  return {
-    claim,
-    isRunning: hasRunningDeadline(claim),
-    dueDay: Number(claim.dueDate.replace(/-/g, '')),
-    valueMinor: calculateEstimatedValue(claim),
-    createdTime: Date.parse(claim.createdAt),
-  };
-}
-
-const getSortKeys = memoizeByIdentity(createSortKeys);
+import { getClaimKeys } from './claimKeys.js';
 
 // Every order ends on the id, so that it does not depend on the order of loading.
 function compareByCreation(left, right) {
@@ -27,7 +13,7 @@ function compareByValue(left, right) {
 /** Running deadlines come first, nearest first; the others follow, latest due date first. */
 function compareByDeadline(left, right) {
   if (left.isRunning !== right.isRunning) return left.isRunning ? -1 : 1;
-  const dayOrder = left.isRunning ? left.dueDay - right.dueDay : right.dueDay - left.dueDay;
+  const dayOrder = left.isRunning ? left.dueTime - right.dueTime : right.dueTime - left.dueTime;
   return dayOrder || compareByValue(left, right);
 }
 
@@ -39,21 +25,14 @@ const COMPARATORS = {
 
 export const SORT_LABELS = { dueDate: 'Due date', value: 'Value', createdAt: 'Created date' };
 
-function sortByKeys(sortKeys, compareKeys) {
-  return sortKeys.sort(compareKeys).map(({ claim }) => claim);
-}
-
 /** `sortKey` is a key of SORT_LABELS. */
 export function sortClaims(claims, sortKey) {
-  return sortByKeys(claims.map(getSortKeys), COMPARATORS[sortKey]);
+  return claims
+    .map(getClaimKeys)
+    .sort(COMPARATORS[sortKey])
+    .map(({ claim }) => claim);
 }
 
-/** The `dueDate` order without the cache, which costs more than it saves on the Board's few claims. */
 export function sortInBoardOrder(claims) {
-  return sortByKeys(claims.map(createSortKeys), compareByDeadline);
-}
-
-/** Computes the cached sort keys of `claims` ahead of the first sort. */
-export function prepareSortKeys(claims) {
-  claims.forEach(getSortKeys);
+  return sortClaims(claims, 'dueDate');
 }
