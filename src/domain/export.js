@@ -55,11 +55,3 @@ export function getExportFileName(format, today) {
 export function encodeCsvBody(format, claims, settings, today) {
   return claims.map((claim) => format.encodeRows(claim, settings, today)).join('');
 }
-
-export function buildClaimsCsv(claims, settings, today) {
-  return CSV_FORMATS.claims.header + encodeCsvBody(CSV_FORMATS.claims, claims, settings, today);
-}
-
-export function buildLineItemsCsv(claims, settings) {
-  return CSV_FORMATS.lineItems.header + encodeCsvBody(CSV_FORMATS.lineItems, claims, settings);
-}

@@ -1,5 +1,6 @@
 // Each table maps a CSV header to a function that returns the encoded cell. Released headers and
 // their order are a public interface (docs/csv.md): append new columns, and rename none.
+import { convertToCalendarDate } from '../utils/calendarDate.js';
 import { encodeTextCell } from '../utils/csv.js';
 import { formatDecimal } from '../utils/money.js';
 import { isReady } from './readiness.js';
@@ -10,10 +11,19 @@ import {
   calculateSubtotal,
   countAffectedUnits,
   getUnresolvedLines,
-  hasOverride,
+  sumAdjustments,
 } from './value.js';
 
 const encodeList = (items) => encodeTextCell(items.join('; '));
+const encodeOptionalAmount = (amountMinor) =>
+  amountMinor === null ? null : formatDecimal(amountMinor);
+const encodeLocalDate = (dateTime) => dateTime && convertToCalendarDate(dateTime);
+
+function listAdjustments(claim) {
+  return claim.adjustments.map(
+    ({ label, amountMinor }) => `${label}: ${formatDecimal(amountMinor)}`,
+  );
+}
 
 function listReferences(claim) {
   return claim.evidenceItems
@@ -42,8 +52,7 @@ export const CLAIM_COLUMNS = {
   ready: ({ claim }) => isReady(claim),
   estimated_value: ({ claim }) => formatDecimal(calculateEstimatedValue(claim)),
   lines_subtotal: ({ claim }) => formatDecimal(calculateSubtotal(claim)),
-  estimated_value_override: ({ claim }) =>
-    hasOverride(claim) ? formatDecimal(claim.estimatedValueOverrideMinor) : null,
+  estimated_value_override: ({ claim }) => encodeOptionalAmount(claim.estimatedValueOverrideMinor),
   currency: ({ currency }) => currency,
   line_count: ({ claim }) => claim.lineItems.length,
   unresolved_line_count: ({ claim }) => getUnresolvedLines(claim).length,
@@ -61,6 +70,17 @@ export const CLAIM_COLUMNS = {
   created_at: ({ claim }) => claim.createdAt,
   updated_at: ({ claim }) => claim.updatedAt,
   filed_at: ({ claim }) => claim.filedAt,
+  reference_number: ({ claim }) => encodeTextCell(claim.referenceNumber),
+  origin: ({ claim }) => encodeTextCell(claim.origin),
+  ship_date: ({ claim }) => claim.shipDate,
+  discovered_date: ({ claim }) => claim.discoveredDate,
+  weight: ({ claim }) => encodeTextCell(claim.weight),
+  carrier_claim_number: ({ claim }) => encodeTextCell(claim.carrierClaimNumber),
+  filed_date: ({ claim }) => encodeLocalDate(claim.filedAt),
+  closed_date: ({ claim }) => encodeLocalDate(claim.closedAt),
+  amount_received: ({ claim }) => encodeOptionalAmount(claim.amountReceivedMinor),
+  adjustments_total: ({ claim }) => formatDecimal(sumAdjustments(claim)),
+  adjustments: ({ claim }) => encodeList(listAdjustments(claim)),
 };
 
 export const LINE_ITEM_COLUMNS = {
@@ -77,4 +97,5 @@ export const LINE_ITEM_COLUMNS = {
   line_value: ({ lineItem }) => formatDecimal(calculateLineValue(lineItem)),
   currency: ({ currency }) => currency,
   resolved: ({ lineItem }) => lineItem.resolved,
+  includes_shortage: ({ lineItem }) => lineItem.includesShortage,
 };

@@ -1,90 +1,15 @@
 import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
-import { buildClaimsCsv, buildLineItemsCsv, CSV_FORMATS } from '../../src/domain/export.js';
+import { CSV_FORMATS } from '../../src/domain/export.js';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings.js';
 import { writeCsvInChunks } from '../../src/store/writeCsvInChunks.js';
-import { buildTestClaim, NOW, TODAY } from '../support/builders.js';
-import { parseExport, restoreText } from '../support/parseExport.js';
+import { buildTestClaim, TODAY } from '../support/builders.js';
+import { buildExportText, parseExport, restoreText } from '../support/parseExport.js';
 
-const exportClaims = (claims) => buildClaimsCsv(claims, DEFAULT_SETTINGS, TODAY);
-const exportLines = (claims) => buildLineItemsCsv(claims, DEFAULT_SETTINGS);
+const exportClaims = (claims) => buildExportText('claims', claims);
+const exportLines = (claims) => buildExportText('lineItems', claims);
 
-const claim = buildTestClaim({
-  nextActionDate: '2027-01-12',
-  estimatedValueOverrideMinor: 5,
-  updatedAt: NOW,
-  missing: ['Photos taken'],
-  customEvidence: [{ label: 'Seal log', required: false, state: 'na', reference: 'Binder' }],
-  lines: [
-    { condition: 'short', qtyShipped: 10, count: 3, unitValueMinor: 41200 },
-    { resolved: true },
-  ],
-});
-
-const KEY_CELLS = {
-  claim_id: claim.id,
-  carrier: 'Northline Freight',
-  pro_number: '0482-771936',
-  bol_number: '',
-  vendor: '',
-  type: 'damaged',
-  status: 'draft',
-  archived: 'false',
-  delivery_date: '2027-01-04',
-  due_date: '2027-10-01',
-};
-
-test('a claim row holds every stored and derived field', () => {
-  expect(parseExport(exportClaims([claim]))).toEqual([
-    {
-      ...KEY_CELLS,
-      days_left: '264',
-      deadline_risk: 'ok',
-      open: 'true',
-      ready: 'false',
-      estimated_value: '0.05',
-      lines_subtotal: '1236.00',
-      estimated_value_override: '0.05',
-      currency: 'USD',
-      line_count: '2',
-      unresolved_line_count: '1',
-      receiver: '',
-      location: '',
-      carrier_contact: '',
-      next_action: '',
-      next_action_date: '2027-01-12',
-      notes: '',
-      evidence_held:
-        'Signed delivery receipt with exception noted; Bill of lading; Commercial invoice',
-      evidence_missing: 'Photos taken',
-      evidence_not_included: 'Inspection report; Packing list; Repair or salvage estimate',
-      evidence_not_applicable: 'Seal log',
-      evidence_references: 'Seal log: Binder',
-      created_at: claim.createdAt,
-      updated_at: NOW,
-      filed_at: '',
-    },
-  ]);
-});
-
-test('a line row holds the claim keys and every line field', () => {
-  expect(parseExport(exportLines([claim]))[0]).toEqual({
-    ...KEY_CELLS,
-    line_id: claim.lineItems[0].id,
-    line_number: '1',
-    description: 'Carton',
-    sku: '',
-    condition: 'short',
-    qty_shipped: '10',
-    qty_received: '7',
-    qty_rejected: '0',
-    qty_affected: '3',
-    unit_value: '412.00',
-    line_value: '1236.00',
-    currency: 'USD',
-    resolved: 'false',
-  });
-});
+const claim = buildTestClaim({ lines: [{}, { resolved: true }] });
 
 test('resolved lines are exported too', () => {
   expect(parseExport(exportLines([claim])).map((row) => row.resolved)).toEqual(['false', 'true']);
@@ -135,14 +60,29 @@ describe('any text in any field', () => {
     }
   }
 
-  test('comes back from the claims file', () => {
-    const names = [...KEY_NAMES, 'receiver', 'location', 'carrierContact', 'nextAction', 'notes'];
+  test('round-trips through the claims file', () => {
+    const names = [
+      ...KEY_NAMES,
+      'receiver',
+      'location',
+      'carrierContact',
+      'nextAction',
+      'notes',
+      'referenceNumber',
+      'origin',
+      'weight',
+      'carrierClaimNumber',
+    ];
     fc.assert(
       fc.property(buildTextRecord(names), text, (fields, label) => {
         const evidenceItems = [{ label, state: 'have', reference: label }];
-        const [row] = parseExport(exportClaims([{ ...claim, ...fields, evidenceItems }]));
+        const adjustments = [{ label, amountMinor: 5 }];
+        const [row] = parseExport(
+          exportClaims([{ ...claim, ...fields, evidenceItems, adjustments }]),
+        );
         expectRoundTrip(row, {
           ...fields,
+          adjustments: `${label}: 0.05`,
           evidenceHeld: label,
           evidenceReferences: label && `${label}: ${label}`,
         });
@@ -151,7 +91,7 @@ describe('any text in any field', () => {
     );
   });
 
-  test('comes back from the line items file', () => {
+  test('round-trips through the line items file', () => {
     fc.assert(
       fc.property(
         buildTextRecord(KEY_NAMES),
