@@ -1,51 +1,59 @@
-import { extractIntegerDigits, formatInteger } from './quantity.js';
+import { getCurrencyPrefix, isCurrencyLabel } from './currency.js';
+import { parseDecimal } from './decimal.js';
+import { formatInteger } from './quantity.js';
 import { cleanNumericText } from './text.js';
 
 export const MAX_AMOUNT_MINOR = 1_000_000_000_00;
 
-// An explicit list, because any three letters would also accept "12 pcs" as an amount.
-const CURRENCY_CODES =
-  'aed|ars|aud|brl|cad|chf|clp|cny|cop|czk|dkk|eur|gbp|hkd|huf|idr|ils|inr|jpy|krw|mxn|myr|nok|' +
-  'nzd|php|pln|ron|sar|sek|sgd|thb|twd|usd|vnd|zar';
-const CURRENCY_LABEL = `(?:(?:${CURRENCY_CODES}) ?\\$?|(?:us|ca|au|nz|mx|hk|[acrs])?\\$|[€£¥₹₩₪₱₫])`;
-const CURRENCY_LABEL_PATTERN = new RegExp(`^${CURRENCY_LABEL} ?| ?${CURRENCY_LABEL}$`, 'gi');
+const LABELED_NUMBER_PATTERN = /^([^\d.,٫]*)(.*[\d.,٫])?(.*)$/;
+// Parentheses are the accountant's minus sign.
+const MINUS_SIGN_PATTERN = /[-−–—()]/g;
+const CURRENCY_LIKE_PATTERN = /\p{Currency_Symbol}|^[a-z]{3}$/iu;
 
-/** Splits `text` at its decimal separator; the fraction is empty if it has none. */
-function splitAmount(text, decimalSeparator) {
-  const separatorIndex = Math.max(text.lastIndexOf('.'), text.lastIndexOf(','));
-  if (separatorIndex === -1) return { integerText: text, fractionText: '' };
+/** Splits `text` into its number and the labels before and after it; each may be empty. */
+function splitLabels(text) {
+  const [, prefix, numberText = '', suffix] = cleanNumericText(text).match(LABELED_NUMBER_PATTERN);
+  return { prefix, numberText, suffix };
+}
 
-  const separator = text[separatorIndex];
-  const isRepeated = text.indexOf(separator) !== separatorIndex;
-  const isGrouping = separator !== decimalSeparator && extractIntegerDigits(text) !== null;
-  if (isRepeated || isGrouping) return { integerText: text, fractionText: '' };
+export function hasMinusSign(text) {
+  const { prefix, suffix } = splitLabels(text);
+  return (prefix + suffix).search(MINUS_SIGN_PATTERN) !== -1;
+}
 
-  return {
-    integerText: text.slice(0, separatorIndex) || '0',
-    fractionText: text.slice(separatorIndex + 1),
-  };
+/** Removes a minus sign before or after the number. One between digits stays, and does not parse. */
+export function removeMinusSign(text) {
+  const { prefix, numberText, suffix } = splitLabels(text);
+  return (
+    prefix.replace(MINUS_SIGN_PATTERN, '') + numberText + suffix.replace(MINUS_SIGN_PATTERN, '')
+  );
 }
 
 /**
- * Parses typed money to integer hundredths, without a fractional intermediate value.
- * `decimalSeparator` decides only whether "1,250" and "1.250" are grouped or have three decimals.
- * Returns `{ amountMinor }`, or `{ errorCode }` with `empty`, `negative`, `notANumber`,
- * `misplacedSeparator`, `tooManyDecimals` or `tooLarge`.
+ * Parses typed money to integer hundredths, without a fractional intermediate value. Returns
+ * `{ amountMinor }`, or `{ errorCode }` with `negative`, `otherCurrency`, `tooManyDecimals`,
+ * `tooLarge` or an error of parseDecimal.
  */
-export function parseMoney(text, decimalSeparator = '.') {
-  const cleanText = cleanNumericText(text);
-  if (cleanText === '') return { errorCode: 'empty' };
+export function parseMoney(text, decimalSeparator = '.', currency = 'USD') {
+  if (hasMinusSign(text)) return { errorCode: 'negative' };
 
-  const amountText = cleanText.replace(CURRENCY_LABEL_PATTERN, '');
-  if (/^[-−–(]|-$/.test(amountText)) return { errorCode: 'negative' };
-  if (/[^\d., '’]/.test(amountText) || !/\d/.test(amountText)) return { errorCode: 'notANumber' };
+  const { prefix, numberText, suffix } = splitLabels(text);
+  const labels = [prefix.trim(), suffix.trim()].filter(Boolean);
+  const unknownLabel = labels.find((label) => !isCurrencyLabel(label, currency));
+  if (unknownLabel) {
+    return { errorCode: CURRENCY_LIKE_PATTERN.test(unknownLabel) ? 'otherCurrency' : 'notANumber' };
+  }
+  if (labels.length > 0 && numberText === '') return { errorCode: 'notANumber' };
+  // The point in "Rs.25" may end the abbreviation or start a fraction.
+  if (/[a-z]$/i.test(prefix) && numberText.startsWith('.')) {
+    return { errorCode: 'misplacedSeparator' };
+  }
 
-  const { integerText, fractionText } = splitAmount(amountText, decimalSeparator);
-  const integerDigits = extractIntegerDigits(integerText);
-  if (integerDigits === null || /\D/.test(fractionText)) return { errorCode: 'misplacedSeparator' };
-  if (fractionText.length > 2) return { errorCode: 'tooManyDecimals' };
+  const decimal = parseDecimal(numberText, decimalSeparator);
+  if (decimal.errorCode) return decimal;
+  if (decimal.fractionDigits.length > 2) return { errorCode: 'tooManyDecimals' };
 
-  const amountMinor = Number(integerDigits + fractionText.padEnd(2, '0'));
+  const amountMinor = Number(decimal.integerDigits + decimal.fractionDigits.padEnd(2, '0'));
   return amountMinor > MAX_AMOUNT_MINOR ? { errorCode: 'tooLarge' } : { amountMinor };
 }
 
@@ -73,19 +81,13 @@ export function formatAmount(amountMinor, decimalSeparator = '.', prefix = '') {
   return sign + prefix + formatInteger(integer, decimalSeparator) + decimalSeparator + fraction;
 }
 
-const prefixByCurrency = new Map();
-
-/** Returns "$" for USD, or the code and a space for a currency without a symbol. */
-export function getCurrencyPrefix(currency) {
-  if (!prefixByCurrency.has(currency)) {
-    const zeroText = new Intl.NumberFormat('en-US', { style: 'currency', currency }).format(0);
-    const symbol = zeroText.replace(/[\d.\s]/g, '');
-    prefixByCurrency.set(currency, /[A-Z]$/.test(symbol) ? `${symbol} ` : symbol);
-  }
-  return prefixByCurrency.get(currency);
-}
-
 /** Returns "$1,236.00" for 123600 and USD, and "-$1,236.00" for -123600. */
 export function formatMoney(amountMinor, currency, decimalSeparator) {
   return formatAmount(amountMinor, decimalSeparator, getCurrencyPrefix(currency));
+}
+
+/** Returns the amount that `text` is read as, or `text` itself if it does not parse. */
+export function reformatAmountText(text, decimalSeparator, currency) {
+  const { amountMinor, errorCode } = parseMoney(text, decimalSeparator, currency);
+  return errorCode ? text : formatAmount(amountMinor, decimalSeparator);
 }

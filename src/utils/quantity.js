@@ -1,26 +1,27 @@
-import { cleanNumericText } from './text.js';
+import { parseDecimal } from './decimal.js';
 
 export const MAX_QUANTITY = 999_999;
 
-const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([., '’])\d{3}(?:\1\d{3})*$/;
-const ZERO_FRACTION_PATTERN = /[.,]0{0,2}$/;
+/**
+ * Returns `{ quantity }`, or `{ errorCode }` with `notWholeNumber`, `tooLarge` or an error of
+ * parseDecimal.
+ */
+export function parseQuantity(text, decimalSeparator = '.') {
+  const decimal = parseDecimal(text, decimalSeparator);
+  if (decimal.errorCode) return decimal;
+  if (decimal.fractionDigits !== '') return { errorCode: 'notWholeNumber' };
 
-/** Returns the digits of a plain or correctly grouped integer, or null for any other text. */
-export function extractIntegerDigits(text) {
-  if (/^\d+$/.test(text)) return text;
-  return GROUPED_INTEGER_PATTERN.test(text) ? text.replace(/\D/g, '') : null;
+  const quantity = Number(decimal.integerDigits);
+  return quantity > MAX_QUANTITY ? { errorCode: 'tooLarge' } : { quantity };
 }
 
-/** Returns `{ quantity }`, or `{ errorCode }` with `empty`, `notWholeNumber` or `tooLarge`. */
-export function parseQuantity(text) {
-  const cleanText = cleanNumericText(text);
-  if (cleanText === '') return { errorCode: 'empty' };
-
-  const digits = extractIntegerDigits(cleanText.replace(ZERO_FRACTION_PATTERN, ''));
-  if (digits === null) return { errorCode: 'notWholeNumber' };
-
-  const quantity = Number(digits);
-  return quantity > MAX_QUANTITY ? { errorCode: 'tooLarge' } : { quantity };
+/**
+ * Returns the quantity that `text` is read as, or `text` itself if it does not parse. It is not
+ * grouped, because deleting the last digit of "2,000" would give 2.
+ */
+export function reformatQuantityText(text, decimalSeparator) {
+  const { quantity, errorCode } = parseQuantity(text, decimalSeparator);
+  return errorCode ? text : String(quantity);
 }
 
 /** Groups the digits with the mark that is not `decimalSeparator`. */

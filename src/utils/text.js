@@ -1,23 +1,45 @@
 const LETTER_REPLACEMENTS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ł: 'l', ı: 'i' };
 const NON_ASCII_PATTERN = /[^ -~]/;
+// iOS truncates a bound SQL string at NUL. The rest are zero-width and change no letter or emoji.
+const CONTROL_CHARACTER_PATTERN =
+  /[\0\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+// Also joiners and variation selectors, which stored text keeps, because they shape what is visible.
+const INVISIBLE_CHARACTER_PATTERN = /[\0\p{Default_Ignorable_Code_Point}]/gu;
+const DIGIT_PATTERN = /\p{Decimal_Number}/u;
+// A flag, or a character with its marks, modifiers and joined characters. Hermes lacks Segmenter.
+const GRAPHEME_PATTERN =
+  /\p{Regional_Indicator}{2}|[^](?:[\p{Mark}\p{Grapheme_Extend}\p{Emoji_Modifier}]|\u200d[^]?)*/gu;
 
-/** Removes NUL, at which iOS truncates a bound SQL string, and zero-width control characters. */
 function removeInvisibleCharacters(text) {
-  return text.replace(/[\0\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g, '');
+  return text.replace(INVISIBLE_CHARACTER_PATTERN, '');
+}
+
+export function isBlankText(text) {
+  return removeInvisibleCharacters(text).trim() === '';
 }
 
 export function cleanMultilineText(text) {
-  return removeInvisibleCharacters(text).replace(/\r\n?/g, '\n').trim();
+  if (isBlankText(text)) return '';
+  return text.replace(CONTROL_CHARACTER_PATTERN, '').replace(/\r\n?/g, '\n').trim();
 }
 
 export function cleanSingleLineText(text) {
   return cleanMultilineText(text).replace(/[\n\t]+/g, ' ');
 }
 
-/** Prepares typed numbers: full-width forms become ASCII and each whitespace run one space. */
+/** Unicode encodes each script's digits as a run from 0 to 9, and some runs are adjacent. */
+function convertToAsciiDigit(digit) {
+  const codePoint = digit.codePointAt(0);
+  let runStart = codePoint;
+  while (DIGIT_PATTERN.test(String.fromCodePoint(runStart - 1))) runStart -= 1;
+  return String((codePoint - runStart) % 10);
+}
+
+/** Converts any script's digits and full-width forms to ASCII, and each whitespace run to a space. */
 export function cleanNumericText(text) {
   return removeInvisibleCharacters(text)
-    .replace(/[\uff01-\uff5e]/g, (character) => character.normalize('NFKC'))
+    .replace(/[\uff01-\uff5e\uffe0-\uffe6]/g, (character) => character.normalize('NFKC'))
+    .replace(/(?![0-9])\p{Decimal_Number}/gu, convertToAsciiDigit)
     .replace(/\s+/g, ' ')
     .trim();
 }
@@ -51,9 +73,15 @@ export function joinText(parts, separator = ' · ') {
   return parts.filter(Boolean).join(separator);
 }
 
-/** Shortens `text` for display, which spares laying out characters that would be clipped. */
+/** Cuts `text` to at most `maxLength` code units, between graphemes, and appends an ellipsis. */
 export function truncateText(text, maxLength) {
-  return text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;
+  if (text.length <= maxLength) return text;
+  let endIndex = 0;
+  for (const { index } of text.matchAll(GRAPHEME_PATTERN)) {
+    if (index > maxLength) break;
+    endIndex = index;
+  }
+  return `${text.slice(0, endIndex)}…`;
 }
 
 export function compareText(left, right) {

@@ -4,7 +4,10 @@ import { testLargePaste, testLengthLimit } from '../support/formChecks.js';
 
 function validateLine(values, otherLineItems = []) {
   const defaults = buildLineValues(buildLine({ qtyShipped: 10 }), '.');
-  return validateLineForm({ ...defaults, ...values }, { decimalSeparator: '.', otherLineItems });
+  return validateLineForm(
+    { ...defaults, ...values },
+    { decimalSeparator: '.', currency: 'USD', otherLineItems },
+  );
 }
 
 describe('line form', () => {
@@ -15,8 +18,8 @@ describe('line form', () => {
   test.each([
     { description: '', sku: '007' },
     { qtyRejected: '10' },
-    { unitValueMinor: '0' },
-    { unitValueMinor: '10,000,000.00' },
+    { unitValueText: '0' },
+    { unitValueText: '10,000,000.00' },
     { condition: 'short', qtyReceived: '9' },
   ])('accepts %j', (values) => {
     expect(validateLine(values).errors).toEqual({});
@@ -25,24 +28,24 @@ describe('line form', () => {
   test.each([
     [{ description: ' ' }, 'description', /description or a SKU/],
     [{ qtyShipped: '' }, 'qtyShipped', /how many were shipped/],
-    [{ qtyShipped: '2.5' }, 'qtyShipped', /whole numbers only/],
+    [{ qtyShipped: '2.5' }, 'qtyShipped', /whole numbers only.*as a charge/],
     [{ qtyShipped: '1000000' }, 'qtyShipped', /999,999 at most/],
     [{ qtyReceived: '11' }, 'qtyReceived', /more than the 10 shipped/],
     [{ qtyRejected: '11' }, 'qtyRejected', /more than the 10 received/],
     [{ condition: 'short' }, 'qtyReceived', /less than Shipped/],
-    [{ unitValueMinor: '' }, 'unitValueMinor', /Enter an amount/],
-    [{ unitValueMinor: '-5' }, 'unitValueMinor', /negative/],
-    [{ unitValueMinor: '0.0642' }, 'unitValueMinor', /two decimals at most.*per-case price/],
-    [{ unitValueMinor: '10000000.01' }, 'unitValueMinor', /10,000,000\.00/],
+    [{ unitValueText: '' }, 'unitValueText', /Enter an amount/],
+    [{ unitValueText: '-5' }, 'unitValueText', /negative/],
+    [{ unitValueText: '0.0642' }, 'unitValueText', /two decimals at most.*as a charge/],
+    [{ unitValueText: '10000000.01' }, 'unitValueText', /10,000,000\.00/],
   ])('rejects %j at %s', (values, name, pattern) => {
     expect(validateLine(values).errors).toEqual({ [name]: expect.stringMatching(pattern) });
   });
 
   test('rejects a line that takes the claim over its total limit', () => {
     const otherLine = buildLine({ count: 100, unitValueMinor: 10_000_000_00 });
-    expect(validateLine({}, [otherLine]).errors.unitValueMinor).toMatch('one billion');
+    expect(validateLine({}, [otherLine]).errors.unitValueText).toMatch('one billion');
   });
 });
 
 testLengthLimit(validateLine, 200, ['description', 'sku']);
-testLargePaste(validateLine, ['qtyShipped', 'unitValueMinor', 'sku']);
+testLargePaste(validateLine, ['qtyShipped', 'unitValueText', 'sku']);

@@ -1,20 +1,16 @@
 import { colors } from '../../theme/index.js';
-import { formatAmount, getCurrencyPrefix, parseMoney } from '../../utils/money.js';
+import { getCurrencyPrefix } from '../../utils/currency.js';
+import { reformatAmountText } from '../../utils/money.js';
 import AppText from '../display/AppText.js';
 import FormTextField from './FormTextField.js';
 
-/** Shows the parsed amount on blur; text that does not parse stays as typed. */
+/** Shows the parsed amount on blur. */
 export default function FormMoneyField({ currency, decimalSeparator, ...props }) {
-  function formatText(text) {
-    const { amountMinor, errorCode } = parseMoney(text, decimalSeparator);
-    return errorCode ? text : formatAmount(amountMinor, decimalSeparator);
-  }
-
   return (
     <FormTextField
       keyboardType="decimal-pad"
       selectTextOnFocus
-      formatText={formatText}
+      formatText={(text) => reformatAmountText(text, decimalSeparator, currency)}
       leading={<AppText color={colors.placeholder}>{getCurrencyPrefix(currency).trim()}</AppText>}
       {...props}
     />

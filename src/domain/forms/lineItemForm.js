@@ -1,5 +1,6 @@
 import { formatAmount } from '../../utils/money.js';
 import { formatInteger } from '../../utils/quantity.js';
+import { isBlankText } from '../../utils/text.js';
 import { MAX_UNIT_VALUE_MINOR } from '../limits.js';
 import { isLineTotalOverLimit } from '../lineItems.js';
 import { RULE_MESSAGES } from '../ruleError.js';
@@ -13,7 +14,7 @@ import {
 
 export const QUANTITY_NAMES = ['qtyShipped', 'qtyReceived', 'qtyRejected'];
 const UNIT_VALUE_MESSAGES = {
-  tooManyDecimals: 'Use two decimals at most. Enter a per-case price, or set the estimate by hand.',
+  tooManyDecimals: 'Use two decimals at most. Enter a per-case price, or the amount as a charge.',
 };
 
 export function buildNewLineValues(claim) {
@@ -25,7 +26,7 @@ export function buildNewLineValues(claim) {
     qtyReceived: '',
     isReceivedCustom: false,
     qtyRejected: '',
-    unitValueMinor: '',
+    unitValueText: '',
     resolved: false,
   };
 }
@@ -39,7 +40,7 @@ export function buildLineValues(lineItem, decimalSeparator) {
     qtyReceived: String(lineItem.qtyReceived),
     isReceivedCustom: lineItem.qtyReceived !== lineItem.qtyShipped,
     qtyRejected: String(lineItem.qtyRejected),
-    unitValueMinor: formatAmount(lineItem.unitValueMinor, decimalSeparator),
+    unitValueText: formatAmount(lineItem.unitValueMinor, decimalSeparator),
     resolved: lineItem.resolved,
   };
 }
@@ -55,7 +56,7 @@ export function hasValidQuantities(errors) {
 }
 
 export function hasValidAmounts(errors) {
-  return hasValidQuantities(errors) && !errors.unitValueMinor;
+  return hasValidQuantities(errors) && !errors.unitValueText;
 }
 
 /** An unparsed quantity is undefined, so each comparison with it is false. */
@@ -72,28 +73,34 @@ function validateQuantities({ condition, qtyShipped, qtyReceived, qtyRejected })
   return errors;
 }
 
-export function validateLineForm(values, { decimalSeparator, otherLineItems }) {
-  const { fields, errors } = collectResults({
+export function validateLineForm(values, { decimalSeparator, currency, otherLineItems }) {
+  const parseCount = (text, label) => parseQuantityField(text, { label, decimalSeparator });
+  const {
+    fields: { unitValueText: unitValueMinor, ...parsedFields },
+    errors,
+  } = collectResults({
     description: parseTextField(values.description),
     sku: parseOptionalTextField(values.sku),
     condition: { value: values.condition },
-    qtyShipped: parseQuantityField(values.qtyShipped, 'Shipped'),
-    qtyReceived: parseQuantityField(values.qtyReceived, 'Received'),
-    qtyRejected: parseQuantityField(values.qtyRejected.trim() || '0', 'Rejected'),
-    unitValueMinor: parseMoneyField(values.unitValueMinor, {
+    qtyShipped: parseCount(values.qtyShipped, 'Shipped'),
+    qtyReceived: parseCount(values.qtyReceived, 'Received'),
+    qtyRejected: parseCount(isBlankText(values.qtyRejected) ? '0' : values.qtyRejected, 'Rejected'),
+    unitValueText: parseMoneyField(values.unitValueText, {
       decimalSeparator,
+      currency,
       maxAmountMinor: MAX_UNIT_VALUE_MINOR,
       messages: UNIT_VALUE_MESSAGES,
     }),
     resolved: { value: values.resolved },
   });
+  const fields = { ...parsedFields, unitValueMinor };
 
   if (fields.description === '' && fields.sku === null) {
     errors.description = 'Enter a description or a SKU.';
   }
   Object.assign(errors, validateQuantities(fields));
   if (hasValidAmounts(errors) && isLineTotalOverLimit([...otherLineItems, fields])) {
-    errors.unitValueMinor = RULE_MESSAGES.lineTotalLimit;
+    errors.unitValueText = RULE_MESSAGES.lineTotalLimit;
   }
   return { fields, errors };
 }

@@ -1,25 +1,28 @@
 import AppText from '../../components/display/AppText.js';
 import FormMoneyField from '../../components/fields/FormMoneyField.js';
 import useValidatedForm from '../../components/fields/useValidatedForm.js';
-import { useDependencies } from '../../context/DependenciesContext.js';
-import { useActions, useSettings } from '../../context/StoreContext.js';
+import { useActions } from '../../context/StoreContext.js';
+import useNumberFormat from '../../context/useNumberFormat.js';
 import { buildOverrideValues, validateOverrideForm } from '../../domain/forms/overrideForm.js';
-import { calculateSubtotal, hasOverride } from '../../domain/value.js';
+import { calculateItemizedValue, hasOverride } from '../../domain/value.js';
 import { colors } from '../../theme/index.js';
-import { formatMoney } from '../../utils/money.js';
 import FormSheet from '../shared/forms/FormSheet.js';
 
 export default function OverrideSheet({ claim, onClose }) {
-  const { decimalSeparator } = useDependencies();
-  const { currency } = useSettings();
+  const { currency, decimalSeparator, formatMoney } = useNumberFormat();
   const { updateClaim } = useActions();
   const form = useValidatedForm({
     defaultValues: buildOverrideValues(claim, decimalSeparator),
-    validateValues: (values) => validateOverrideForm(values, decimalSeparator),
+    validateValues: (values) => validateOverrideForm(values, { decimalSeparator, currency }),
   });
 
+  const hasAdjustments = claim.adjustments.length > 0;
+  const itemizedText = formatMoney(calculateItemizedValue(claim));
+  const explanation = hasAdjustments
+    ? `The lines, charges and credits come to ${itemizedText}. An estimate set by hand replaces all of them.`
+    : `The lines add up to ${itemizedText}. You can set a different estimate by hand.`;
   const clearAction = {
-    title: 'Use Subtotal',
+    title: hasAdjustments ? 'Use That Total' : 'Use Subtotal',
     variant: 'secondary',
     run: () => updateClaim(claim.id, { estimatedValueOverrideMinor: null }),
   };
@@ -32,15 +35,12 @@ export default function OverrideSheet({ claim, onClose }) {
       secondaryAction={hasOverride(claim) && clearAction}
       onClose={onClose}
     >
-      <AppText color={colors.secondaryText}>
-        The lines add up to {formatMoney(calculateSubtotal(claim), currency)}. You can set a
-        different estimate by hand.
-      </AppText>
+      <AppText color={colors.secondaryText}>{explanation}</AppText>
       <FormMoneyField
         form={form}
-        name="estimatedValueOverrideMinor"
+        name="overrideText"
         label="Your estimate"
-        hint="Leave it empty to use the lines’ subtotal."
+        hint={`Leave it empty to use ${itemizedText}.`}
         currency={currency}
         decimalSeparator={decimalSeparator}
       />

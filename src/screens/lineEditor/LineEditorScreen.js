@@ -2,9 +2,9 @@ import { StackActions } from '@react-navigation/native';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import ButtonRow from '../../components/buttons/ButtonRow.js';
 import ScrollBody from '../../components/layout/ScrollBody.js';
-import { useDependencies } from '../../context/DependenciesContext.js';
 import { useActions, useInitialStoreValue } from '../../context/StoreContext.js';
 import { useToast } from '../../context/ToastContext.js';
+import useNumberFormat from '../../context/useNumberFormat.js';
 import {
   buildLineValues,
   buildNewLineValues,
@@ -23,7 +23,7 @@ import ResolvedCard from './ResolvedCard.js';
 /** Route parameters: `claimId`, and `lineItemId` to edit a line or `prefilledLine` to start from. */
 export default function LineEditorScreen({ route }) {
   const { claimId, lineItemId, prefilledLine } = route.params;
-  const { decimalSeparator } = useDependencies();
+  const { decimalSeparator, currency } = useNumberFormat();
   const { addLineItem, updateLineItem } = useActions();
   const { reportSuccess } = useToast();
   const deleteLine = useDeleteLine();
@@ -32,7 +32,8 @@ export default function LineEditorScreen({ route }) {
   const savedLine = findRecord(claim.lineItems, lineItemId);
   const otherLineItems = removeRecord(claim.lineItems, lineItemId);
   const initialLine = savedLine ?? prefilledLine;
-  const validateValues = (values) => validateLineForm(values, { decimalSeparator, otherLineItems });
+  const validateValues = (values) =>
+    validateLineForm(values, { decimalSeparator, currency, otherLineItems });
 
   const { form, isSaving, submitForm, runTask, closeEditor } = useEditor({
     defaultValues: initialLine

@@ -49,7 +49,7 @@ function LineFields({ form, isBlank }) {
         <QuantityFields form={form} onShippedEdited={updateReceived} />
         <FormMoneyField
           form={form}
-          name="unitValueMinor"
+          name="unitValueText"
           label="Unit value"
           currency={currency}
           decimalSeparator={decimalSeparator}

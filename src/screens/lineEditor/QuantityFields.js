@@ -61,7 +61,7 @@ export default function QuantityFields({ form, onShippedEdited }) {
           {...sharedProps}
           name="qtyRejected"
           label="Rejected"
-          nextName="unitValueMinor"
+          nextName="unitValueText"
           placeholder="0"
         />
       </ColumnRow>
