@@ -1,12 +1,12 @@
 import { MAX_AMOUNT_MINOR } from '../utils/money.js';
 import { removeRecord } from '../utils/records.js';
-import { normalizeIdentifier, normalizeText } from '../utils/text.js';
 import { getChildRecord, getNextSortOrder, putChildRecord } from './childRecords.js';
 import { MAX_LINE_ITEM_COUNT } from './limits.js';
 import { RuleError } from './ruleError.js';
 import { sumLineValues } from './value.js';
 
 export const CONDITION_LABELS = { damaged: 'Damaged', short: 'Short', rejected: 'Rejected' };
+export const QUANTITY_NAMES = ['qtyShipped', 'qtyReceived', 'qtyRejected'];
 
 export function getLineName(lineItem) {
   return lineItem.description || `SKU ${lineItem.sku}`;
@@ -50,33 +50,4 @@ export function updateLineItem(claim, lineItemId, fields) {
 
 export function removeLineItem(claim, lineItemId) {
   return { ...claim, lineItems: removeRecord(claim.lineItems, lineItemId) };
-}
-
-function isSameProduct(left, right) {
-  return (
-    normalizeText(left.description) === normalizeText(right.description) &&
-    normalizeIdentifier(left.sku ?? '') === normalizeIdentifier(right.sku ?? '')
-  );
-}
-
-/**
- * A line counts one condition. Returns the fields of a second line for the units that `lineItem`
- * records but does not count, or null if there are none or one of `otherLineItems` covers them.
- */
-export function buildComplementaryLine(lineItem, otherLineItems) {
-  const isShort = lineItem.condition === 'short';
-  const unitCount = isShort ? lineItem.qtyRejected : lineItem.qtyShipped - lineItem.qtyReceived;
-  const isCovered = otherLineItems.some(
-    (other) => (other.condition === 'short') !== isShort && isSameProduct(other, lineItem),
-  );
-  if (unitCount === 0 || isCovered) return null;
-
-  return {
-    ...lineItem,
-    condition: isShort ? 'damaged' : 'short',
-    qtyShipped: unitCount,
-    qtyReceived: isShort ? unitCount : 0,
-    qtyRejected: isShort ? unitCount : 0,
-    resolved: false,
-  };
 }

@@ -14,7 +14,7 @@ export function listCountedUnits(lineItem) {
   return [
     { condition, unitCount: qtyRejected },
     { condition: 'short', unitCount: countMissingUnits(lineItem) },
-  ];
+  ].filter(({ unitCount }) => unitCount > 0);
 }
 
 export function calculateLineValue(lineItem) {

@@ -1,3 +1,4 @@
+const MAX_QUOTED_NAME_LENGTH = 32;
 const LETTER_REPLACEMENTS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ł: 'l', ı: 'i' };
 const NON_ASCII_PATTERN = /[^ -~]/;
 // iOS truncates a bound SQL string at NUL. The rest are zero-width and change no letter or emoji.
@@ -82,6 +83,11 @@ export function truncateText(text, maxLength) {
     endIndex = index;
   }
   return `${text.slice(0, endIndex)}…`;
+}
+
+/** Shortens a name that is quoted in a toast or a dialog. */
+export function truncateName(name) {
+  return truncateText(name, MAX_QUOTED_NAME_LENGTH);
 }
 
 export function compareText(left, right) {

@@ -33,12 +33,26 @@ describe('line form', () => {
     [{ qtyReceived: '11' }, 'qtyReceived', /more than the 10 shipped/],
     [{ qtyRejected: '11' }, 'qtyRejected', /more than the 10 received/],
     [{ condition: 'short' }, 'qtyReceived', /less than Shipped/],
-    [{ unitValueText: '' }, 'unitValueText', /Enter an amount/],
+    [{ unitValueText: '' }, 'unitValueText', /Enter the unit value/],
     [{ unitValueText: '-5' }, 'unitValueText', /negative/],
     [{ unitValueText: '0.0642' }, 'unitValueText', /two decimals at most.*as a charge/],
     [{ unitValueText: '10000000.01' }, 'unitValueText', /10,000,000\.00/],
   ])('rejects %j at %s', (values, name, pattern) => {
     expect(validateLine(values).errors).toEqual({ [name]: expect.stringMatching(pattern) });
+  });
+
+  test.each([
+    [{ qtyReceived: '9' }, true],
+    [{ qtyReceived: '10' }, false],
+    [{ qtyReceived: '9', condition: 'short' }, false],
+  ])('with %j, includesShortage is stored as %s', (values, expected) => {
+    const { fields } = validateLine({ ...values, includesShortage: true });
+    expect(fields.includesShortage).toBe(expected);
+  });
+
+  test('a Received that follows Shipped does not repeat its error', () => {
+    const values = { qtyShipped: '2.000', qtyReceived: '2.000', isReceivedCustom: false };
+    expect(Object.keys(validateLine(values).errors)).toEqual(['qtyShipped']);
   });
 
   test('rejects a line that takes the claim over its total limit', () => {

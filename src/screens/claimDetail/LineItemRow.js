@@ -1,72 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import AppText from '../../components/display/AppText.js';
-import ListRow from '../../components/lists/ListRow.js';
-import SwipeToDeleteRow from '../../components/lists/SwipeToDeleteRow.js';
-import { useSettings } from '../../context/StoreContext.js';
-import { useToast } from '../../context/ToastContext.js';
-import { CONDITION_LABELS, getLineName } from '../../domain/lineItems.js';
-import { calculateLineValue, countAffectedUnits } from '../../domain/value.js';
-import { colors } from '../../theme/index.js';
-import { formatMoney } from '../../utils/money.js';
-import { formatInteger } from '../../utils/quantity.js';
-import { joinText } from '../../utils/text.js';
+import useNumberFormat from '../../context/useNumberFormat.js';
+import { getLineName } from '../../domain/lineItems.js';
+import { calculateLineValue } from '../../domain/value.js';
+import { describeLine } from '../shared/claims/lineText.js';
 import useDeleteLine from '../shared/claims/useDeleteLine.js';
+import AmountRow from './AmountRow.js';
 
-const DELETE_ACTIONS = [{ name: 'delete', label: 'Delete' }];
-
-function describeNote(lineItem) {
-  if (lineItem.resolved) return { text: 'Resolved, not counted', color: colors.success };
-  if (countAffectedUnits(lineItem) > 0) return null;
-  return { text: 'Adds nothing to the estimate', color: colors.warning };
-}
-
-function LineItemRow({ lineItem }) {
+/** `note` and `noteColor` come from describeLineNote, which needs the claim's other lines. */
+function LineItemRow({ lineItem, note, noteColor }) {
   const navigation = useNavigation();
-  const { currency } = useSettings();
-  const { trackWrite } = useToast();
+  const numberFormat = useNumberFormat();
   const deleteLine = useDeleteLine();
 
-  const name = getLineName(lineItem);
-  const valueText = formatMoney(calculateLineValue(lineItem), currency);
-  const unitText = formatMoney(lineItem.unitValueMinor, currency);
-  const subtitle = joinText([
-    CONDITION_LABELS[lineItem.condition],
-    `${formatInteger(countAffectedUnits(lineItem))} × ${unitText}`,
-  ]);
-  const note = describeNote(lineItem);
-  const handleDelete = () => trackWrite(deleteLine(lineItem));
-
-  const renderRow = (isSwipedOpen) => (
-    <ListRow
-      disabled={isSwipedOpen}
-      title={name}
-      subtitle={subtitle}
-      value={
-        <AppText variant="amount" style={lineItem.resolved && styles.resolvedValue}>
-          {valueText}
-        </AppText>
-      }
-      accessibilityActions={DELETE_ACTIONS}
-      onAccessibilityAction={handleDelete}
+  return (
+    <AmountRow
+      name={getLineName(lineItem)}
+      subtitle={describeLine(lineItem, numberFormat)}
+      amountText={numberFormat.formatMoney(calculateLineValue(lineItem))}
+      isExcluded={lineItem.resolved}
+      note={note}
+      noteColor={noteColor}
       onPress={() =>
         navigation.navigate('LineEditor', { claimId: lineItem.claimId, lineItemId: lineItem.id })
       }
-    >
-      {note && (
-        <AppText variant="captionStrong" color={note.color}>
-          {note.text}
-        </AppText>
-      )}
-    </ListRow>
+      onDelete={() => deleteLine(lineItem)}
+    />
   );
-
-  return <SwipeToDeleteRow name={name} onDelete={handleDelete} renderRow={renderRow} />;
 }
 
 export default memo(LineItemRow);
-
-const styles = StyleSheet.create({
-  resolvedValue: { color: colors.placeholder, textDecorationLine: 'line-through' },
-});

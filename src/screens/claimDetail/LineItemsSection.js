@@ -4,12 +4,15 @@ import IconTile from '../../components/display/IconTile.js';
 import TitledSection from '../../components/layout/TitledSection.js';
 import ExpandableRows from '../../components/lists/ExpandableRows.js';
 import ListRow from '../../components/lists/ListRow.js';
+import useNumberFormat from '../../context/useNumberFormat.js';
+import { describeLineNote } from '../shared/claims/lineText.js';
 import useAddLine from '../shared/claims/useAddLine.js';
 import LineItemRow from './LineItemRow.js';
 
 const COLLAPSED_LINE_COUNT = 10;
 
 function LineItemsSection({ claimId, lineItems }) {
+  const numberFormat = useNumberFormat();
   const addLine = useAddLine(claimId, lineItems.length);
 
   return (
@@ -32,7 +35,13 @@ function LineItemsSection({ claimId, lineItems }) {
         items={lineItems}
         collapsedCount={COLLAPSED_LINE_COUNT}
         expandsOnGrowth
-        renderRow={(lineItem) => <LineItemRow key={lineItem.id} lineItem={lineItem} />}
+        renderRow={(lineItem) => (
+          <LineItemRow
+            key={lineItem.id}
+            lineItem={lineItem}
+            {...describeLineNote(lineItem, lineItems, numberFormat)}
+          />
+        )}
       />
     </TitledSection>
   );

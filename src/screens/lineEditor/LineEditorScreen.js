@@ -1,8 +1,9 @@
 import { StackActions } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import ButtonRow from '../../components/buttons/ButtonRow.js';
 import ScrollBody from '../../components/layout/ScrollBody.js';
-import { useActions, useInitialStoreValue } from '../../context/StoreContext.js';
+import { useInitialStoreValue } from '../../context/StoreContext.js';
 import { useToast } from '../../context/ToastContext.js';
 import useNumberFormat from '../../context/useNumberFormat.js';
 import {
@@ -10,60 +11,81 @@ import {
   buildNewLineValues,
   validateLineForm,
 } from '../../domain/forms/lineItemForm.js';
-import { buildComplementaryLine } from '../../domain/lineItems.js';
+import { MAX_LINE_ITEM_COUNT } from '../../domain/limits.js';
+import { RULE_MESSAGES } from '../../domain/ruleError.js';
 import { selectClaim } from '../../store/state.js';
 import { findRecord, removeRecord } from '../../utils/records.js';
 import useDeleteLine from '../shared/claims/useDeleteLine.js';
 import useEditor from '../shared/forms/useEditor.js';
+import useInitialFocus from '../shared/forms/useInitialFocus.js';
 import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
 import LineFields from './LineFields.js';
-import LineSummary from './LineSummary.js';
-import ResolvedCard from './ResolvedCard.js';
+import LineSwitches from './LineSwitches.js';
+import LineValuePanel from './LineValuePanel.js';
+import useIsCompactLayout from './useIsCompactLayout.js';
+import useSaveLine from './useSaveLine.js';
 
-/** Route parameters: `claimId`, and `lineItemId` to edit a line or `prefilledLine` to start from. */
+/** Route parameters: `claimId`, and `lineItemId` to edit a line. */
 export default function LineEditorScreen({ route }) {
-  const { claimId, lineItemId, prefilledLine } = route.params;
+  const { claimId, lineItemId } = route.params;
   const { decimalSeparator, currency } = useNumberFormat();
-  const { addLineItem, updateLineItem } = useActions();
-  const { reportSuccess } = useToast();
+  const { reportSuccess, reportFailure } = useToast();
   const deleteLine = useDeleteLine();
+  const isCompact = useIsCompactLayout();
 
   const claim = useInitialStoreValue((state) => selectClaim(state, claimId));
   const savedLine = findRecord(claim.lineItems, lineItemId);
   const otherLineItems = removeRecord(claim.lineItems, lineItemId);
-  const initialLine = savedLine ?? prefilledLine;
+  const { requestCountChoice, writeLine } = useSaveLine(claim, savedLine);
   const validateValues = (values) =>
     validateLineForm(values, { decimalSeparator, currency, otherLineItems });
 
-  const { form, isSaving, submitForm, runTask, closeEditor } = useEditor({
-    defaultValues: initialLine
-      ? buildLineValues(initialLine, decimalSeparator)
+  const { form, isSaving, runTask, closeEditor } = useEditor({
+    defaultValues: savedLine
+      ? buildLineValues(savedLine, decimalSeparator)
       : buildNewLineValues(claim),
-    hasUnsavedDefaults: Boolean(prefilledLine),
     validateValues,
   });
+  useInitialFocus(form, savedLine ? null : 'description');
 
-  const writeLine = (fields) =>
-    savedLine ? updateLineItem(claimId, lineItemId, fields) : addLineItem(claimId, fields);
+  function submitLine(saveChoice) {
+    return form.handleSubmit(async (fields) => {
+      const choice = await requestCountChoice(fields);
+      if (choice) runTask(() => saveChoice(choice));
+    })();
+  }
 
-  async function saveAndClose(fields) {
-    await writeLine(fields);
+  async function saveAndClose(choice) {
+    await writeLine(choice);
     closeEditor();
   }
 
-  async function saveAndAddLine(fields, nextLine) {
-    await writeLine(fields);
-    reportSuccess('Line saved');
-    closeEditor(StackActions.replace('LineEditor', { claimId, prefilledLine: nextLine }));
+  async function saveAndAddAnother(choice) {
+    const { lineItems } = await writeLine(choice);
+    if (lineItems.length >= MAX_LINE_ITEM_COUNT) {
+      reportFailure(`Line saved. ${RULE_MESSAGES.lineItemLimit}`);
+      closeEditor();
+      return;
+    }
+    if (choice.removedIds.length === 0) reportSuccess('Line saved');
+    // The next screen's KeyboardAvoidingView would miss a keyboard that is already open.
+    Keyboard.dismiss();
+    closeEditor(StackActions.replace('LineEditor', { claimId }));
   }
-
-  const saveAndAddComplement = (fields) =>
-    saveAndAddLine(fields, buildComplementaryLine(fields, otherLineItems));
 
   async function deleteAndClose() {
     await deleteLine(savedLine);
     closeEditor();
   }
+
+  // In a footer of two rows, it would leave no room for a field above the keyboard.
+  const addAnotherButton = (
+    <ActionButton
+      title="Save & Add Another"
+      variant="secondary"
+      onPress={() => submitLine(saveAndAddAnother)}
+    />
+  );
 
   return (
     <StackScreenFrame
@@ -71,28 +93,29 @@ export default function LineEditorScreen({ route }) {
       isEditor
       footer={
         <ButtonRow>
-          <ActionButton
-            title="Save & Add Another"
-            variant="secondary"
-            onPress={() => submitForm(saveAndAddLine)}
-          />
+          {!isCompact && addAnotherButton}
           <ActionButton
             title="Save Line"
             isBusy={isSaving}
-            onPress={() => submitForm(saveAndClose)}
+            onPress={() => submitLine(saveAndClose)}
           />
         </ButtonRow>
       }
     >
       <ScrollBody>
-        <LineFields form={form} isBlank={!initialLine} />
-        <LineSummary
+        <LineFields form={form} />
+        <LineValuePanel
           form={form}
           validateValues={validateValues}
           otherLineItems={otherLineItems}
-          onAddComplement={() => submitForm(saveAndAddComplement)}
         />
-        <ResolvedCard form={form} />
+        <LineSwitches
+          form={form}
+          validateValues={validateValues}
+          savedLine={savedLine}
+          otherLineItems={otherLineItems}
+        />
+        {isCompact && addAnotherButton}
         {savedLine && (
           <ActionButton
             title="Delete Line"

@@ -4,30 +4,23 @@ import FormSelectField from '../../components/fields/FormSelectField.js';
 import FormTextField, { IDENTIFIER_INPUT_PROPS } from '../../components/fields/FormTextField.js';
 import ColumnRow from '../../components/layout/ColumnRow.js';
 import SectionCard from '../../components/layout/SectionCard.js';
-import { useDependencies } from '../../context/DependenciesContext.js';
-import { useSettings } from '../../context/StoreContext.js';
+import useNumberFormat from '../../context/useNumberFormat.js';
 import { deriveReceivedText } from '../../domain/forms/lineItemForm.js';
 import { CONDITION_LABELS } from '../../domain/lineItems.js';
 import QuantityFields from './QuantityFields.js';
 
-function LineFields({ form, isBlank }) {
-  const { decimalSeparator } = useDependencies();
-  const { currency } = useSettings();
+function LineFields({ form }) {
+  const { currency, decimalSeparator } = useNumberFormat();
 
   function updateReceived() {
-    form.setValue('qtyReceived', deriveReceivedText(form.getValues()), { shouldDirty: true });
+    const receivedText = deriveReceivedText(form.getValues(), decimalSeparator);
+    form.setValue('qtyReceived', receivedText, { shouldDirty: true });
   }
 
   return (
     <>
       <SectionCard>
-        <FormTextField
-          form={form}
-          name="description"
-          label="Description"
-          nextName="sku"
-          autoFocus={isBlank}
-        />
+        <FormTextField form={form} name="description" label="Description" nextName="sku" />
         <ColumnRow minColumnWidth={120}>
           <FormTextField
             form={form}

@@ -1,5 +1,7 @@
 import { useActions } from '../../../context/StoreContext.js';
 import { useToast } from '../../../context/ToastContext.js';
+import { getLineName } from '../../../domain/lineItems.js';
+import { truncateName } from '../../../utils/text.js';
 
 /** Returns `deleteLine(lineItem)`, which offers Undo in a toast and rejects if the write fails. */
 export default function useDeleteLine() {
@@ -8,6 +10,8 @@ export default function useDeleteLine() {
 
   return async function deleteLine(lineItem) {
     const change = await removeLineItem(lineItem.claimId, lineItem.id);
-    reportUndoable('Line deleted', () => undoChange(change));
+    reportUndoable(`Line deleted: ${truncateName(getLineName(lineItem))}`, () =>
+      undoChange(change),
+    );
   };
 }
