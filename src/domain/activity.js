@@ -11,11 +11,7 @@ import { hasOverride } from './value.js';
 
 export const ACTIVITY_KINDS = ['status', 'edit', 'packetCopied', 'exported', 'note'];
 
-const EDITED_FIELD_LABELS = {
-  ...HEADER_FIELD_LABELS,
-  notes: 'notes',
-  carrierClaimNumber: 'carrier’s claim number',
-};
+const EDITED_FIELD_LABELS = { ...HEADER_FIELD_LABELS, notes: 'notes' };
 
 /** An event without `at` happens now, and one without `id` is new. */
 export function createActivityEntry(claimId, event, { now, generateId }) {
@@ -23,7 +19,7 @@ export function createActivityEntry(claimId, event, { now, generateId }) {
   return { id, claimId, at, kind, detail };
 }
 
-export function describeNextAction(claim) {
+function describeNextAction(claim) {
   const dateText = claim.nextActionDate && formatDate(claim.nextActionDate);
   return joinText([getNextActionText(claim), dateText], ', ');
 }
@@ -38,29 +34,35 @@ function describeOverride(claim, decimalSeparator) {
   return `Estimate set by hand to ${formatAmount(claim.estimatedValueOverrideMinor, decimalSeparator)}`;
 }
 
-/** Names the replaced value too, because nothing else keeps it. Either text may be null. */
+/** Names the replaced value too, because nothing else keeps it. Either text may be empty. */
 function describeValueChange(label, previousText, text) {
   if (previousText === text) return null;
-  const description = text === null ? `${label} cleared` : `${label}: ${text}`;
-  return previousText === null ? description : `${description} (was ${previousText})`;
+  const description = text ? `${label}: ${text}` : `${label} cleared`;
+  return previousText ? `${description} (was ${previousText})` : description;
 }
 
 function describeOutcomeChanges(previousClaim, claim, { now, decimalSeparator }) {
-  const formatDay = (dateTime) => formatDate(convertToCalendarDate(dateTime));
+  const formatDay = (dateTime) => dateTime && formatDate(convertToCalendarDate(dateTime));
+  const formatReceived = ({ amountReceivedMinor }) =>
+    amountReceivedMinor === null ? null : formatAmount(amountReceivedMinor, decimalSeparator);
 
-  function describeChange(label, name, formatValue) {
-    // The status entry's own time already records a date that is first set to now.
-    if (previousClaim[name] === null && claim[name] === now) return null;
-    const getText = (record) => (record[name] === null ? null : formatValue(record[name]));
-    return describeValueChange(label, getText(previousClaim), getText(claim));
+  /** The status entry already records a date that the status change first sets to today. */
+  function describeDate(label, name) {
+    const [previousText, text] = [formatDay(previousClaim[name]), formatDay(claim[name])];
+    const isImplied =
+      previousClaim.status !== claim.status && !previousText && text === formatDay(now);
+    return !isImplied && describeValueChange(label, previousText, text);
   }
 
   return [
-    describeChange('Filing date', 'filedAt', formatDay),
-    describeChange('Closing date', 'closedAt', formatDay),
-    describeChange('Amount received', 'amountReceivedMinor', (amountMinor) =>
-      formatAmount(amountMinor, decimalSeparator),
+    describeValueChange(
+      'Carrier’s claim number',
+      previousClaim.carrierClaimNumber,
+      claim.carrierClaimNumber,
     ),
+    describeDate('Filing date', 'filedAt'),
+    describeDate('Closing date', 'closedAt'),
+    describeValueChange('Amount received', formatReceived(previousClaim), formatReceived(claim)),
   ];
 }
 

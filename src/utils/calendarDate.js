@@ -18,11 +18,16 @@ export function convertToCalendarDate(dateTime) {
   return formatISO(dateTime, { representation: 'date' });
 }
 
-/** Returns the ISO datetime to store for a picked day: `now` for today, otherwise its local noon. */
-export function convertToDateTime(calendarDate, now) {
-  return calendarDate === convertToCalendarDate(now)
-    ? now
-    : convertToLocalNoon(calendarDate).toISOString();
+/**
+ * Returns the ISO datetime to store for a picked day: the first of `knownDateTimes` that is on that
+ * day, otherwise its local noon. Callers pass the stored value, which may be null, and the time now.
+ */
+export function convertToDateTime(calendarDate, ...knownDateTimes) {
+  return (
+    knownDateTimes.find(
+      (dateTime) => dateTime && convertToCalendarDate(dateTime) === calendarDate,
+    ) ?? convertToLocalNoon(calendarDate).toISOString()
+  );
 }
 
 export function addCalendarDays(calendarDate, dayCount) {

@@ -2,6 +2,13 @@ import { duplicateClaim, setClaimStatus } from '../../src/domain/claim.js';
 import { buildTestClaim, generateTestId, HEADER_FIELDS, NOW } from '../support/builders.js';
 
 const FILED_AT = '2026-12-01T18:00:00.000Z';
+const OPTIONAL_FIELDS = {
+  referenceNumber: 'PO 1',
+  origin: 'Dayton',
+  shipDate: '2027-01-02',
+  discoveredDate: '2027-01-05',
+  weight: '310 lb',
+};
 
 describe('setClaimStatus', () => {
   const filedClaim = buildTestClaim({ status: 'filed', filedAt: FILED_AT });
@@ -25,6 +32,11 @@ describe('setClaimStatus', () => {
     },
   );
 
+  test.each(['acknowledged', 'paid', 'denied'])('%s to Filed keeps filedAt', (status) => {
+    const claim = buildTestClaim({ status, filedAt: FILED_AT });
+    expect(setClaimStatus(claim, 'filed', NOW).filedAt).toBe(FILED_AT);
+  });
+
   test.each(['draft', 'gathering', 'ready'])('Filed to %s clears filedAt', (status) => {
     expect(setClaimStatus(filedClaim, status, NOW).filedAt).toBeNull();
   });
@@ -38,12 +50,22 @@ describe('duplicateClaim', () => {
     nextAction: 'Call',
     nextActionDate: '2027-02-01',
     estimatedValueOverrideMinor: 500,
+    carrierClaimNumber: 'CV-1',
+    ...OPTIONAL_FIELDS,
     customEvidence: [{ label: 'Seal log', required: true, reference: 'Binder' }],
   });
   const copy = duplicateClaim(original, { now: NOW, generateId: generateTestId });
 
   test('copies the header', () => {
     expect(copy).toMatchObject(HEADER_FIELDS);
+  });
+
+  test('copies the optional fields', () => {
+    expect(copy).toMatchObject(OPTIONAL_FIELDS);
+  });
+
+  test('does not copy the carrier’s claim number', () => {
+    expect(copy.carrierClaimNumber).toBe('');
   });
 
   test('copies the lines under new ids', () => {

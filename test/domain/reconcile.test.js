@@ -1,4 +1,8 @@
-import { addEvidenceItem, toggleEvidenceItem } from '../../src/domain/evidence.js';
+import {
+  addEvidenceItem,
+  toggleEvidenceItem,
+  updateEvidenceItem,
+} from '../../src/domain/evidence.js';
 import { addLineItem, removeLineItem, updateLineItem } from '../../src/domain/lineItems.js';
 import { reconcileClaim } from '../../src/domain/reconcile.js';
 import {
@@ -83,4 +87,36 @@ test('a save that changes nothing logs nothing and keeps the claim', () => {
     claim,
     activityEntries: [],
   });
+});
+
+test('a change that has no activity text is still a change', () => {
+  const claim = buildTestClaim();
+  expect(reconcileChange(claim, assignFields({ createdAt: NOW })).claim).not.toBe(claim);
+});
+
+test('renaming and ticking an item in one save logs both', () => {
+  const claim = buildTestClaim({ customEvidence: [{ label: 'Seal', required: false }] });
+  const { activityEntries } = reconcileChange(claim, () =>
+    updateEvidenceItem(claim, findEvidence(claim, 'Seal').id, { label: 'Seal log', state: 'have' }),
+  );
+  expect(activityEntries.map(({ detail }) => detail)).toEqual([
+    'Evidence edited: Seal log (was Seal)',
+    'Seal log: Have',
+  ]);
+});
+
+test('editing and resolving a line in one save logs both', () => {
+  const { activityEntries } = reconcileChange(
+    buildTestClaim(),
+    updateFirstLine({ unitValueMinor: 1, resolved: true }),
+  );
+  expect(activityEntries.map(({ detail }) => detail)).toEqual([
+    'Line edited: Carton',
+    'Line resolved: Carton',
+  ]);
+});
+
+test('the photo requirement is not logged as an edit', () => {
+  const { activityEntries } = reconcileChange(buildTestClaim({ type: 'short' }), removeFirstLine);
+  expect(activityEntries.map(({ detail }) => detail)).toEqual(['Line deleted: Carton']);
 });

@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 112, maxHeight: 200, paddingTop: spacing.md, textAlignVertical: 'top' },
+  multiline: { minHeight: 84, maxHeight: 200, paddingTop: spacing.md, textAlignVertical: 'top' },
 });

@@ -7,3 +7,9 @@ export function parseDateField(date) {
     date === null || (date.length === MAX_DATE.length && date >= MIN_DATE && date <= MAX_DATE);
   return isInRange ? { value: date } : { error: 'Pick a date from 1900 to 2999.' };
 }
+
+/** Parses the day of something that has happened. */
+export function parsePastDateField(date, today) {
+  const result = parseDateField(date);
+  return result.value && result.value > today ? { error: 'Pick today or an earlier day.' } : result;
+}

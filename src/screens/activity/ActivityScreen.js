@@ -5,11 +5,11 @@ import ActivityRow from './ActivityRow.js';
 import ActivityStatusRow from './ActivityStatusRow.js';
 import useActivity from './useActivity.js';
 
-function renderEntry({ kind, detail, at }, index) {
+function renderEntry(entry, index) {
   return (
     <>
       {index > 0 && <RowDivider />}
-      <ActivityRow kind={kind} detail={detail} at={at} />
+      <ActivityRow entry={entry} />
     </>
   );
 }

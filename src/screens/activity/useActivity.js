@@ -1,8 +1,13 @@
 import { useEffect, useState } from 'react';
+import { useDependencies } from '../../context/DependenciesContext.js';
 import { useActions, useStoreValue } from '../../context/StoreContext.js';
 
-/** Reads a claim's activity, newest first, and again after each write of activity entries. */
+/**
+ * Reads a claim's activity, newest first, and again after each write of activity entries. `status`
+ * is `loading`, `loaded`, `failed` or `damaged`.
+ */
 export default function useActivity(claimId) {
+  const { logError } = useDependencies();
   const { readActivity } = useActions();
   const activityRevision = useStoreValue((state) => state.activityRevision);
   const [attemptCount, setAttemptCount] = useState(0);
@@ -12,9 +17,12 @@ export default function useActivity(claimId) {
   useEffect(() => {
     readActivity(claimId).then(
       (entries) => setResult({ status: 'loaded', entries }),
-      () => setResult({ status: 'failed', entries: [] }),
+      (error) => {
+        logError(error);
+        setResult({ status: error.code === 'corrupt' ? 'damaged' : 'failed', entries: [] });
+      },
     );
-  }, [claimId, readActivity, activityRevision, attemptCount]);
+  }, [claimId, readActivity, logError, activityRevision, attemptCount]);
 
   return { ...result, retryRead: () => setAttemptCount(attemptCount + 1) };
 }

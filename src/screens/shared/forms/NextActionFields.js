@@ -7,7 +7,7 @@ import FormDateField from './FormDateField.js';
 
 const DAY_COUNT_BY_TEXT = { Tomorrow: 1, '1 week': 7, '30 days': 30 };
 
-function DateChips({ form }) {
+function DateChips({ form, onDateChosen }) {
   const today = useToday();
   const [nextAction, nextActionDate] = useWatch({
     control: form.control,
@@ -23,13 +23,19 @@ function DateChips({ form }) {
   function chooseDate({ date }) {
     form.setValue('nextActionDate', date, { shouldDirty: true });
     if (date === null) form.setValue('nextAction', '', { shouldDirty: true });
+    else onDateChosen();
   }
 
   return <ChoiceChips choices={[noneChoice, ...dateChoices]} onChoose={chooseDate} />;
 }
 
-/** "None" clears the text as well as the date. */
-export default function NextActionFields({ form, nextName }) {
+/** "None" clears the text as well as the date. A date fills an empty text with `defaultAction`. */
+export default function NextActionFields({ form, nextName, defaultAction = '' }) {
+  function fillEmptyAction() {
+    if (form.getValues('nextAction') === '')
+      form.setValue('nextAction', defaultAction, { shouldDirty: true });
+  }
+
   return (
     <>
       <FormTextField
@@ -39,8 +45,13 @@ export default function NextActionFields({ form, nextName }) {
         nextName={nextName}
         placeholder="What happens next with the carrier"
       />
-      <FormDateField form={form} name="nextActionDate" label="Next action date">
-        <DateChips form={form} />
+      <FormDateField
+        form={form}
+        name="nextActionDate"
+        label="Next action date"
+        onChanged={fillEmptyAction}
+      >
+        <DateChips form={form} onDateChosen={fillEmptyAction} />
       </FormDateField>
     </>
   );

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { ToastOutlet } from '../../../context/ToastContext.js';
 
-export default function FocusedToastOutlet() {
-  return useIsFocused() ? <ToastOutlet /> : null;
+export default function FocusedToastOutlet(props) {
+  return useIsFocused() ? <ToastOutlet {...props} /> : null;
 }

@@ -1,16 +1,16 @@
 import NoticeBanner from '../../../components/feedback/NoticeBanner.js';
-import { useActions } from '../../../context/StoreContext.js';
 import { useToast } from '../../../context/ToastContext.js';
+import useStatusChange from '../claims/useStatusChange.js';
 
 export default function MarkReadyNotice({ claimId }) {
-  const { setStatus } = useActions();
+  const changeStatus = useStatusChange();
   const { trackWrite } = useToast();
   return (
     <NoticeBanner
       tone="success"
       title="Everything required is in hand."
       actionTitle="Mark as Ready"
-      onAction={() => trackWrite(setStatus(claimId, 'ready'))}
+      onAction={() => trackWrite(changeStatus(claimId, 'ready'))}
     />
   );
 }

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/display/AppText.js';
+import useNumberFormat from '../../../context/useNumberFormat.js';
+import { formatReference } from '../../../domain/claim.js';
+import { calculateEstimatedValue } from '../../../domain/value.js';
+import { spacing } from '../../../theme/index.js';
+import { joinText, truncateText } from '../../../utils/text.js';
+
+const MAX_CARRIER_LENGTH = 60;
+
+/** Names the claim that a form changes. `detail` follows its numbers. */
+export default function FormHeading({ claim, detail }) {
+  const { formatMoney } = useNumberFormat();
+  const claimNumber = claim.carrierClaimNumber && `Claim ${claim.carrierClaimNumber}`;
+  return (
+    <View style={styles.heading}>
+      <AppText role="heading" variant="heading">
+        {joinText([
+          truncateText(claim.carrier, MAX_CARRIER_LENGTH),
+          formatMoney(calculateEstimatedValue(claim)),
+        ])}
+      </AppText>
+      <AppText variant="caption" numberOfLines={3}>
+        {joinText([formatReference(claim), claimNumber, detail])}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xxs, paddingHorizontal: spacing.xxs },
+});
