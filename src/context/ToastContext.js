@@ -107,9 +107,14 @@ export function ToastProvider({ children }) {
   );
 }
 
-/** Placed by the focused screen, which knows where its footer and the keyboard are. */
-export function ToastOutlet() {
+/**
+ * Placed by the focused screen, which knows where its footer and the keyboard are. An editor works
+ * on the claim as it was on opening, so it does not offer the Undo of an earlier change.
+ */
+export function ToastOutlet({ isInEditor = false }) {
   const toast = useCurrentToast();
+  const [initialToast] = useState(toast);
   const { dismissToast } = useToast();
-  return toast && <ToastBanner {...toast} onDismiss={dismissToast} />;
+  if (!toast || (isInEditor && toast === initialToast && toast.onAction)) return null;
+  return <ToastBanner {...toast} onDismiss={dismissToast} />;
 }

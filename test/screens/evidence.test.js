@@ -63,7 +63,7 @@ test('a custom item can be renamed and made required', async () => {
   expect(await app.readItem('Seal record')).toMatchObject({ required: true });
 });
 
-test('a removed item comes back with Undo', async () => {
+test('Undo restores a removed item', async () => {
   await launchChecklist(CUSTOM_ITEM);
   await tapControls('Options for Seal log', 'Remove');
   expectNoText('Seal log');
@@ -98,4 +98,13 @@ test('closing a sheet with typed text asks first', async () => {
   await fillFields({ Name: 'Seal log' });
   await tapControls('Close', 'Keep Editing');
   expect(getFieldText('Name')).toBe('Seal log');
+});
+
+test('opening and saving a fully populated item changes nothing', async () => {
+  const app = await launchClaimDetail({
+    customEvidence: [{ label: 'Seal log', required: true, reference: 'Binder' }],
+  });
+  const claim = await app.readClaim();
+  await tapControls('Options for Seal log', 'Save');
+  expect(await app.readClaim()).toEqual(claim);
 });

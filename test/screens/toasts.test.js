@@ -56,3 +56,9 @@ test('a reported error is logged', async () => {
   const error = new StorageError('disk I/O error');
   expect((await failArchive(error)).logError.mock.calls).toEqual([[error]]);
 });
+
+test('an editor does not offer the Undo of an earlier change', async () => {
+  await launchClaimDetail();
+  await tapControls('Mark as Ready', 'Edit');
+  expectNoText('Undo');
+});

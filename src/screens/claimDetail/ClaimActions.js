@@ -1,21 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import ColumnRow from '../../components/layout/ColumnRow.js';
+import memoizeShallow from '../../components/memoizeShallow.js';
 import { useConfirmation } from '../../context/DialogContext.js';
 import { useActions } from '../../context/StoreContext.js';
 import { useToast } from '../../context/ToastContext.js';
+import { useToday } from '../../context/TodayContext.js';
+import { formatReference } from '../../domain/claim.js';
+import { STATUS_LABELS } from '../../domain/status.js';
 import { spacing } from '../../theme/index.js';
+import { formatDateTime } from '../../utils/calendarDate.js';
+import { truncateText } from '../../utils/text.js';
 import useGuardedAction from '../shared/forms/useGuardedAction.js';
 
-const DELETE_DIALOG = {
-  icon: 'trash-outline',
-  title: 'Delete this claim?',
-  message: 'Its lines, evidence and activity are deleted too. This can’t be undone.',
-  confirmTitle: 'Delete Claim',
-};
+const MAX_NAME_LENGTH = 40;
 
-function ClaimActions({ claimId, isArchived }) {
+/** The status and the creation time tell a duplicate from its original. */
+function buildDeleteDialog(claim, today) {
+  const [carrier, reference] = [claim.carrier, formatReference(claim)].map((text) =>
+    truncateText(text, MAX_NAME_LENGTH),
+  );
+  return {
+    icon: 'trash-outline',
+    title: `Delete ${carrier}, ${reference}?`,
+    message: `${STATUS_LABELS[claim.status]} claim, created ${formatDateTime(claim.createdAt, today)}. Its lines, evidence and activity are deleted too. This can’t be undone.`,
+    confirmTitle: 'Delete Claim',
+  };
+}
+
+function ClaimActions({ claim }) {
+  const { id: claimId, archived: isArchived } = claim;
+  const today = useToday();
   const navigation = useNavigation();
   const { duplicateClaim, updateClaim, deleteClaim } = useActions();
   const { reportSuccess } = useToast();
@@ -42,7 +57,7 @@ function ClaimActions({ claimId, isArchived }) {
   }
 
   async function confirmAndDelete() {
-    if (!(await requestConfirmation(DELETE_DIALOG))) return;
+    if (!(await requestConfirmation(buildDeleteDialog(claim, today)))) return;
     await deleteClaim(claimId);
     reportSuccess('Claim deleted');
     navigation.goBack();
@@ -69,4 +84,4 @@ function ClaimActions({ claimId, isArchived }) {
   );
 }
 
-export default memo(ClaimActions);
+export default memoizeShallow(ClaimActions);

@@ -12,7 +12,7 @@ export default function CopyTarget({ name, text, label = `${name}: ${text}`, ...
   function copyValue() {
     return copyText(text).then(
       () => reportSuccess(`${name} copied`),
-      () => reportFailure('Couldn’t copy. Try again.'),
+      (error) => reportFailure('Couldn’t copy. Try again.', error),
     );
   }
 

@@ -4,12 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import TextButton from '../../components/buttons/TextButton.js';
 import ProgressBar from '../../components/display/ProgressBar.js';
 import TitledSection from '../../components/layout/TitledSection.js';
-import ExpandableRows from '../../components/lists/ExpandableRows.js';
+import RowGroup from '../../components/lists/RowGroup.js';
 import { countRequiredEvidence } from '../../domain/readiness.js';
 import { spacing } from '../../theme/index.js';
 import EvidenceRow from '../evidence/EvidenceRow.js';
-
-const COLLAPSED_ITEM_COUNT = 8;
 
 function EvidenceSection({ claimId, evidenceItems }) {
   const navigation = useNavigation();
@@ -29,12 +27,14 @@ function EvidenceSection({ claimId, evidenceItems }) {
       <View style={styles.progress}>
         <ProgressBar label="Required evidence" value={satisfiedCount} total={requiredCount} />
       </View>
-      <ExpandableRows
-        name="Required evidence"
-        items={evidenceItems.filter(({ required }) => required)}
-        collapsedCount={COLLAPSED_ITEM_COUNT}
-        renderRow={(item) => <EvidenceRow key={item.id} item={item} />}
-      />
+      {/* Never collapsed, so that no missing item is hidden. */}
+      <RowGroup>
+        {evidenceItems
+          .filter(({ required }) => required)
+          .map((item) => (
+            <EvidenceRow key={item.id} item={item} />
+          ))}
+      </RowGroup>
     </TitledSection>
   );
 }

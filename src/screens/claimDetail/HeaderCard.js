@@ -1,25 +1,26 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import TouchTarget from '../../components/buttons/TouchTarget.js';
 import AppText from '../../components/display/AppText.js';
 import Metric from '../../components/display/Metric.js';
 import ToneChip from '../../components/display/ToneChip.js';
+import CardBand from '../../components/layout/CardBand.js';
 import SectionCard from '../../components/layout/SectionCard.js';
 import WrapRow from '../../components/layout/WrapRow.js';
-import { useSettings } from '../../context/StoreContext.js';
-import { useToday } from '../../context/TodayContext.js';
+import memoizeShallow from '../../components/memoizeShallow.js';
+import useNumberFormat from '../../context/useNumberFormat.js';
 import { CLAIM_TYPE_LABELS } from '../../domain/claim.js';
-import { formatCountdown, getDeadline } from '../../domain/deadline.js';
 import { STATUS_LABELS } from '../../domain/status.js';
-import { calculateEstimatedValue, calculateSubtotal, hasOverride } from '../../domain/value.js';
-import { spacing, tones } from '../../theme/index.js';
-import { formatDate } from '../../utils/calendarDate.js';
-import { formatDecimal, formatMoney } from '../../utils/money.js';
-import { findChangedFields } from '../../utils/records.js';
-import { TONE_BY_RISK, TONE_BY_STATUS } from '../shared/claims/claimTones.js';
+import { calculateEstimatedValue } from '../../domain/value.js';
+import { spacing } from '../../theme/index.js';
+import { formatDecimal } from '../../utils/money.js';
+import { TONE_BY_STATUS } from '../shared/claims/claimTones.js';
 import CopyTarget from './CopyTarget.js';
-import HeaderFacts from './HeaderFacts.js';
+import FactGrid from './FactGrid.js';
+import HeaderNotes from './HeaderNotes.js';
 import OverrideSheet from './OverrideSheet.js';
+import StageMetric from './StageMetric.js';
+import StageStrip from './StageStrip.js';
 import StatusSheet from './StatusSheet.js';
 
 function StatusControl({ claimId, status }) {
@@ -35,10 +36,10 @@ function StatusControl({ claimId, status }) {
 }
 
 function EstimateControl({ claim }) {
-  const { currency } = useSettings();
+  const { formatMoney } = useNumberFormat();
   const [isOpen, setIsOpen] = useState(false);
   const valueMinor = calculateEstimatedValue(claim);
-  const valueText = formatMoney(valueMinor, currency);
+  const valueText = formatMoney(valueMinor);
 
   return (
     <View style={styles.metric}>
@@ -55,23 +56,16 @@ function EstimateControl({ claim }) {
   );
 }
 
-function DeadlineMetric({ claim }) {
-  const deadline = getDeadline(claim, useSettings().riskThresholdDays, useToday());
-  const dueText = formatDate(claim.dueDate);
-  const countdown = formatCountdown(deadline);
-
-  const [label, value] = countdown ? [`Due ${dueText}`, countdown] : ['Due date', dueText];
-
-  return (
-    <CopyTarget name="Due date" text={dueText} label={`${label}: ${value}`} style={styles.metric}>
-      <Metric label={label} value={value} color={tones[TONE_BY_RISK[deadline.risk]].emphasis} />
-    </CopyTarget>
-  );
-}
-
 function HeaderCard({ claim }) {
-  const { currency } = useSettings();
   const typeText = `${CLAIM_TYPE_LABELS[claim.type]} freight`;
+  const textByName = {
+    'Carrier’s claim number': claim.carrierClaimNumber,
+    'Your reference': claim.referenceNumber,
+    PRO: claim.proNumber,
+    BOL: claim.bolNumber,
+    Vendor: claim.vendor,
+    'Carrier contact': claim.carrierContact,
+  };
 
   return (
     <SectionCard isFlush>
@@ -90,32 +84,26 @@ function HeaderCard({ claim }) {
           </CopyTarget>
           <StatusControl claimId={claim.id} status={claim.status} />
         </WrapRow>
-        <WrapRow rowGap={spacing.sm}>
+        <WrapRow gap={0} rowGap={spacing.sm} style={styles.metrics}>
           <EstimateControl claim={claim} />
-          <DeadlineMetric claim={claim} />
+          <StageMetric claim={claim} style={styles.metric} />
         </WrapRow>
-        {hasOverride(claim) && (
-          <AppText variant="caption">
-            Set by hand. Lines subtotal: {formatMoney(calculateSubtotal(claim), currency)}
-          </AppText>
-        )}
+        <HeaderNotes claim={claim} />
+        <StageStrip claim={claim} />
       </View>
-      <HeaderFacts claim={claim} />
+      <CardBand>
+        <FactGrid textByName={textByName} />
+      </CardBand>
     </SectionCard>
   );
 }
 
-const UNDISPLAYED_FIELDS = ['evidenceItems', 'updatedAt'];
-
-export default memo(HeaderCard, (previousProps, props) =>
-  findChangedFields(previousProps.claim, props.claim).every((name) =>
-    UNDISPLAYED_FIELDS.includes(name),
-  ),
-);
+export default memoizeShallow(HeaderCard);
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
   titleRow: { alignItems: 'flex-start' },
-  title: { flexGrow: 1, maxWidth: '100%', paddingTop: spacing.xs },
-  metric: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', paddingTop: spacing.xs },
+  metrics: { marginTop: spacing.xs },
+  metric: { minWidth: '50%', maxWidth: '100%', paddingRight: spacing.xs },
 });

@@ -22,7 +22,10 @@ import {
 import { selectClaim } from '../../store/state.js';
 import { spacing } from '../../theme/index.js';
 import { removeRecord } from '../../utils/records.js';
+import { truncateText } from '../../utils/text.js';
 import FormSheet from '../shared/forms/FormSheet.js';
+
+const MAX_TOAST_NAME_LENGTH = 40;
 
 function StateChoice({ form }) {
   const { field } = useController({ control: form.control, name: 'state' });
@@ -82,7 +85,9 @@ export default function EvidenceSheet({ claimId, item, onClose }) {
 
   async function removeItem() {
     const change = await actions.removeEvidenceItem(claimId, item.id);
-    reportUndoable('Item removed', () => actions.undoChange(change));
+    reportUndoable(`Removed: ${truncateText(item.label, MAX_TOAST_NAME_LENGTH)}`, () =>
+      actions.undoChange(change),
+    );
   }
 
   return (
@@ -102,7 +107,7 @@ export default function EvidenceSheet({ claimId, item, onClose }) {
         name="reference"
         label="Reference note"
         placeholder="Where it is kept"
-        hint="For you only. It is not printed in the packet."
+        hint="Not printed in the packet. It is in your CSV exports and backups."
       />
     </FormSheet>
   );
