@@ -1,49 +1,115 @@
-import { normalizeIdentifier, normalizeText } from '../utils/text.js';
+// What the claim editor takes from earlier claims.
+import { getClaimKeys } from './claimKeys.js';
 import { MAX_SINGLE_LINE_LENGTH } from './limits.js';
-import { sortClaims } from './ordering.js';
-import { getSearchEntry } from './search.js';
+import { getNameKey, getNumberKey } from './matching.js';
 
 const MAX_SUGGESTION_COUNT = 5;
+const RECENT_CLAIM_COUNT = 200;
+const SUGGESTED_FIELD_NAMES = ['carrier', 'vendor', 'receiver', 'location'];
 
-/** Returns one `{ text, key, claim }` per distinct value of `fieldName`, most recent claim first. */
-export function collectEarlierValues(claims, fieldName) {
-  const latestClaimByText = new Map();
+// Cached by spelling, because many claims share each name.
+const keyByStoredName = new Map();
+
+function getStoredNameKey(name) {
+  if (!keyByStoredName.has(name)) keyByStoredName.set(name, getNameKey(name));
+  return keyByStoredName.get(name);
+}
+
+/** Computes the cached keys of the names in `claims` ahead of the first keystroke. */
+export function prepareSuggestionKeys(claims) {
   for (const claim of claims) {
-    const latestClaim = latestClaimByText.get(claim[fieldName]);
-    if (!latestClaim || claim.createdAt >= latestClaim.createdAt) {
-      latestClaimByText.set(claim[fieldName], claim);
-    }
+    for (const fieldName of SUGGESTED_FIELD_NAMES) getStoredNameKey(claim[fieldName]);
   }
+}
+
+/** Returns one `{ text, key, createdTime }` per name in `fieldName`, in its latest spelling. */
+function collectEarlierValues(claimKeys, fieldName) {
+  const latestTimeByText = new Map();
+  claimKeys.forEach(({ claim, createdTime }) => {
+    const text = claim[fieldName];
+    if (createdTime >= (latestTimeByText.get(text) ?? -Infinity)) {
+      latestTimeByText.set(text, createdTime);
+    }
+  });
 
   const valueByKey = new Map();
-  for (const claim of sortClaims([...latestClaimByText.values()], 'createdAt')) {
-    const text = claim[fieldName];
-    const key = normalizeText(text);
-    if (key !== '' && !valueByKey.has(key)) valueByKey.set(key, { text, key, claim });
-  }
+  latestTimeByText.forEach((createdTime, text) => {
+    const key = getStoredNameKey(text);
+    if (key !== '' && createdTime >= (valueByKey.get(key)?.createdTime ?? -Infinity)) {
+      valueByKey.set(key, { text, key, createdTime });
+    }
+  });
   return [...valueByKey.values()];
 }
 
-/** Returns no suggestion once `typedText` is exactly an earlier value. */
-export function selectSuggestions(earlierValues, typedText) {
+/** Returns the index that the functions below take. */
+export function buildSuggestionIndex(claims) {
+  const claimKeys = claims.map(getClaimKeys);
+  // A typed array sorts natively, several times faster than a comparator runs.
+  const createdTimes = new Float64Array(claimKeys.map(({ createdTime }) => createdTime)).sort();
+  const cutoffTime = createdTimes[Math.max(0, claims.length - RECENT_CLAIM_COUNT)];
+  const recentClaimKeys = claimKeys.filter(({ createdTime }) => createdTime >= cutoffTime);
+  return { claimKeys, recentClaimKeys };
+}
+
+/** Returns the `MAX_SUGGESTION_COUNT` most recent `values`, without sorting all of them. */
+function selectLatestValues(values) {
+  const latestValues = [];
+  values.forEach((value) => {
+    const lastValue = latestValues[MAX_SUGGESTION_COUNT - 1];
+    if (lastValue && value.createdTime <= lastValue.createdTime) return;
+    latestValues.push(value);
+    latestValues.sort((left, right) => right.createdTime - left.createdTime);
+    latestValues.splice(MAX_SUGGESTION_COUNT);
+  });
+  return latestValues;
+}
+
+/**
+ * An empty field gets the values of recent claims, and `typedText` is looked up in all claims. Values
+ * that start with it come before those that only contain it, and otherwise the latest come first.
+ */
+export function selectSuggestions({ claimKeys, recentClaimKeys }, fieldName, typedText) {
   if (typedText.length > MAX_SINGLE_LINE_LENGTH) return [];
 
-  const typedKey = normalizeText(typedText);
-  const matches = earlierValues.filter(({ key }) => key.includes(typedKey));
-  const isComplete = matches.some(({ text }) => text === typedText.trim());
-  return isComplete ? [] : matches.slice(0, MAX_SUGGESTION_COUNT);
+  const typedKey = getNameKey(typedText);
+  const exactText = typedText.trim();
+  const values = collectEarlierValues(typedKey === '' ? recentClaimKeys : claimKeys, fieldName);
+  const matches = values.filter(({ key, text }) => key.includes(typedKey) && text !== exactText);
+  return [
+    ...selectLatestValues(matches.filter(({ key }) => key.startsWith(typedKey))),
+    ...selectLatestValues(matches.filter(({ key }) => !key.startsWith(typedKey))),
+  ].slice(0, MAX_SUGGESTION_COUNT);
+}
+
+function selectCarrierClaims({ claimKeys }, carrier) {
+  if (carrier.length > MAX_SINGLE_LINE_LENGTH) return [];
+  const key = getNameKey(carrier);
+  return claimKeys.filter(({ carrierKey }) => carrierKey === key);
+}
+
+/**
+ * Returns the contact that belongs to `carrier`: that of `savedClaim`, the claim being edited, if it
+ * has this carrier, otherwise that of the carrier's latest claim with one, otherwise "".
+ */
+export function findCarrierContact(suggestionIndex, carrier, savedClaim) {
+  const carrierClaims = selectCarrierClaims(suggestionIndex, carrier);
+  if (carrierClaims.some(({ claim }) => claim.id === savedClaim?.id)) {
+    return savedClaim.carrierContact;
+  }
+  const latest = carrierClaims
+    .filter(({ claim }) => claim.carrierContact !== '')
+    .reduce((left, right) => (left?.createdTime > right.createdTime ? left : right), null);
+  return latest?.claim.carrierContact ?? '';
 }
 
 /** Returns a claim other than `claimId` with the same carrier and PRO number, if there is one. */
-export function findClaimWithSamePro(claims, { claimId, carrier, proNumber }) {
-  if (Math.max(carrier.length, proNumber.length) > MAX_SINGLE_LINE_LENGTH) return undefined;
+export function findClaimWithSamePro(suggestionIndex, { claimId, carrier, proNumber }) {
+  if (proNumber.length > MAX_SINGLE_LINE_LENGTH) return undefined;
+  const key = getNumberKey(proNumber);
+  if (key === '') return undefined;
 
-  const carrierKey = normalizeText(carrier);
-  const proKey = normalizeIdentifier(proNumber);
-  if (carrierKey === '' || proKey === '') return undefined;
-
-  return claims.find((claim) => {
-    const entry = getSearchEntry(claim);
-    return entry.proKey === proKey && entry.carrierKey === carrierKey && claim.id !== claimId;
-  });
+  return selectCarrierClaims(suggestionIndex, carrier).find(
+    ({ claim, proKey }) => proKey === key && claim.id !== claimId,
+  )?.claim;
 }

@@ -1,4 +1,4 @@
-export const UNSAVED_CLAIM_DEBOUNCE_MS = 400;
+export const UNSAVED_CLAIM_WRITE_DELAY_MS = 500;
 
 /** Persists the form values of an unsaved new claim, so that they survive the app being killed. */
 export function createUnsavedClaimActions({ store, repository, enqueueAction, logError }) {
@@ -27,13 +27,14 @@ export function createUnsavedClaimActions({ store, repository, enqueueAction, lo
     flushUnsavedClaimWrite,
     discardUnsavedClaim: () => writeUnsavedClaim(null),
 
-    /** A null `unsavedClaim` schedules the deletion of the stored one. */
+    /**
+     * A later call replaces the values but keeps the timer, so that steady typing cannot postpone
+     * the write. A null `unsavedClaim` schedules the deletion of the stored one.
+     */
     scheduleUnsavedClaimWrite(unsavedClaim) {
-      cancelUnsavedClaimWrite();
-      pendingWrite = {
-        unsavedClaim,
-        timer: setTimeout(flushUnsavedClaimWrite, UNSAVED_CLAIM_DEBOUNCE_MS),
-      };
+      const timer =
+        pendingWrite?.timer ?? setTimeout(flushUnsavedClaimWrite, UNSAVED_CLAIM_WRITE_DELAY_MS);
+      pendingWrite = { unsavedClaim, timer };
     },
   };
 }

@@ -1,4 +1,5 @@
-import { UNSAVED_CLAIM_DEBOUNCE_MS } from '../../src/store/unsavedClaimActions.js';
+import { UNSAVED_CLAIM_WRITE_DELAY_MS } from '../../src/store/unsavedClaimActions.js';
+import version1 from '../fixtures/version1.json';
 import { launchApp } from '../support/launchApp.js';
 import {
   advanceTime,
@@ -19,7 +20,7 @@ beforeEach(async () => {
 });
 
 async function restartAtNewClaim() {
-  await advanceTime(UNSAVED_CLAIM_DEBOUNCE_MS);
+  await advanceTime(UNSAVED_CLAIM_WRITE_DELAY_MS);
   await app.restartApp();
   await tapControls('New Claim');
 }
@@ -54,7 +55,7 @@ test.each([
   ['Discard', () => tapControls('Cancel', 'Discard')],
   ['erasing the input', () => fillFields({ Carrier: '', 'PRO number': '' })],
 ])('it is not offered after %s', async (_name, finishClaim) => {
-  await advanceTime(UNSAVED_CLAIM_DEBOUNCE_MS);
+  await advanceTime(UNSAVED_CLAIM_WRITE_DELAY_MS);
   await finishClaim();
   await restartAtNewClaim();
   expectNoText('You have an unsaved claim');
@@ -65,15 +66,59 @@ test('it is written at once when the app goes to the background', async () => {
   expect(await app.repository.readUnsavedClaim()).toMatchObject({ proNumber: '007' });
 });
 
+test('a kill after 18 s of steady typing loses at most the last 2 s', async () => {
+  // fillFields takes 50 ms, so there are five keystrokes a second.
+  for (let length = 1; length <= 90; length += 1) {
+    await fillFields({ Notes: 'x'.repeat(length) });
+    await advanceTime(150);
+  }
+  expect((await app.repository.readUnsavedClaim()).notes.length).toBeGreaterThanOrEqual(80);
+});
+
+test('it is written again after a failed Save', async () => {
+  app.repository.failNextWrite();
+  await tapControls('Save Claim');
+  await advanceTime(UNSAVED_CLAIM_WRITE_DELAY_MS);
+  expect(await app.repository.readUnsavedClaim()).toMatchObject({ proNumber: '007' });
+});
+
+test('its optional fields are shown when it is restored', async () => {
+  await tapControls('Show');
+  await fillFields({ 'Shipped from': 'Dayton, OH' });
+  await restartAtNewClaim();
+  await tapControls('Continue This Claim');
+  expect(getFieldText('Shipped from')).toBe('Dayton, OH');
+});
+
+describe.each([
+  ['stored by version 1', version1.draft],
+  ['with wrong value types', { carrier: 'Norcoast', proNumber: 7, deliveryDate: [], notes: null }],
+])('one %s', (_name, storedValues) => {
+  test('opens and saves', async () => {
+    await advanceTime(UNSAVED_CLAIM_WRITE_DELAY_MS);
+    await app.repository.writeUnsavedClaim(storedValues);
+    await restartAtNewClaim();
+    await tapControls('Continue This Claim');
+    await fillFields({ 'PRO number': '12' });
+    await tapControls('Save Claim');
+    expect(await app.readClaim()).toMatchObject({
+      carrier: 'Norcoast',
+      dueDate: '2027-10-07',
+      referenceNumber: '',
+      shipDate: null,
+    });
+  });
+});
+
 test('a failed write does not disturb typing', async () => {
   app.repository.failNextWrite();
-  await advanceTime(UNSAVED_CLAIM_DEBOUNCE_MS);
+  await advanceTime(UNSAVED_CLAIM_WRITE_DELAY_MS);
   expectNoText(/Couldn’t/);
   expect(getFieldText('Carrier')).toBe('Ridgeway');
 });
 
 test('a failed Discard still leaves the editor, and says so', async () => {
-  await advanceTime(UNSAVED_CLAIM_DEBOUNCE_MS);
+  await advanceTime(UNSAVED_CLAIM_WRITE_DELAY_MS);
   app.repository.failNextWrite();
   await tapControls('Cancel', 'Discard');
   expectText('No claims yet');

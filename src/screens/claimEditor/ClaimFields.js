@@ -1,55 +1,64 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import FormSelectField from '../../components/fields/FormSelectField.js';
 import FormTextField from '../../components/fields/FormTextField.js';
 import TitledSection from '../../components/layout/TitledSection.js';
+import { useAllClaims } from '../../context/StoreContext.js';
 import { CLAIM_TYPE_LABELS } from '../../domain/claim.js';
+import { canFollowUp } from '../../domain/status.js';
+import { buildSuggestionIndex } from '../../domain/suggestions.js';
+import NextActionFields from '../shared/forms/NextActionFields.js';
+import CarrierField from './CarrierField.js';
 import DateFields from './DateFields.js';
-import FollowUpFields from './FollowUpFields.js';
+import NotesField from './NotesField.js';
+import OptionalSection from './OptionalSection.js';
 import ReferenceFields from './ReferenceFields.js';
 import SuggestingField from './SuggestingField.js';
 
-/** `claimId` is undefined for a new claim. */
-function ClaimFields({ form, claimId }) {
-  function handleCarrierChosen(latestClaim) {
-    if (form.getValues('carrierContact').trim() === '') {
-      form.setValue('carrierContact', latestClaim.carrierContact, { shouldDirty: true });
-    }
-    form.setFocus('proNumber');
-  }
+/** `savedClaim` is the claim being edited, and undefined for a new one. */
+function ClaimFields({ form, savedClaim }) {
+  const claims = useAllClaims();
+  const suggestionIndex = useMemo(() => buildSuggestionIndex(claims), [claims]);
+  const suggestionProps = { form, suggestionIndex };
 
   return (
     <>
       <TitledSection title="Shipment">
         <FormSelectField form={form} name="type" label="Claim type" options={CLAIM_TYPE_LABELS} />
-        <SuggestingField
-          form={form}
-          name="carrier"
-          label="Carrier"
-          nextName="proNumber"
-          isRequired
-          onChosen={handleCarrierChosen}
-        />
-        <ReferenceFields form={form} claimId={claimId} />
-        <SuggestingField form={form} name="vendor" label="Vendor" nextName="receiver" />
+        <CarrierField {...suggestionProps} savedClaim={savedClaim} />
+        <ReferenceFields {...suggestionProps} claimId={savedClaim?.id} />
+        <SuggestingField {...suggestionProps} name="vendor" label="Vendor" nextName="receiver" />
       </TitledSection>
       <TitledSection title="Dates">
         <DateFields form={form} />
       </TitledSection>
       <TitledSection title="Handoff">
-        <SuggestingField form={form} name="receiver" label="Receiver" nextName="location" />
-        <SuggestingField form={form} name="location" label="Location" nextName="carrierContact" />
+        <SuggestingField
+          {...suggestionProps}
+          name="receiver"
+          label="Receiver"
+          nextName="location"
+        />
+        <SuggestingField
+          {...suggestionProps}
+          name="location"
+          label="Location"
+          nextName="carrierContact"
+        />
         <FormTextField
           form={form}
           name="carrierContact"
           label="Carrier contact"
-          nextName="nextAction"
           placeholder="Name, phone or email"
           autoCapitalize="none"
           autoCorrect={false}
         />
       </TitledSection>
+      <OptionalSection form={form} />
       <TitledSection title="Follow-up">
-        <FollowUpFields form={form} />
+        {(!savedClaim || canFollowUp(savedClaim)) && (
+          <NextActionFields form={form} nextName="notes" />
+        )}
+        <NotesField form={form} />
       </TitledSection>
     </>
   );

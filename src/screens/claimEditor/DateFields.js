@@ -6,32 +6,31 @@ import ColumnRow from '../../components/layout/ColumnRow.js';
 import { useSettings } from '../../context/StoreContext.js';
 import { useToday } from '../../context/TodayContext.js';
 import { calculateDueDate } from '../../domain/deadline.js';
+import { calculateNextDueDate } from '../../domain/forms/claimForm.js';
+import { parseDateField } from '../../domain/forms/dateField.js';
 import { countCalendarDays } from '../../utils/calendarDate.js';
 import { formatCount } from '../../utils/quantity.js';
 import FormDateField from '../shared/forms/FormDateField.js';
 
+const COMPARED_DATE_NAMES = ['deliveryDate', 'dueDate', 'shipDate', 'discoveredDate'];
+
 export default function DateFields({ form }) {
   const { defaultWindowDays } = useSettings();
   const today = useToday();
-  const [deliveryDate, dueDate, isDueDateCustom] = useWatch({
+  const [deliveryDate, dueDate] = useWatch({
     control: form.control,
-    name: ['deliveryDate', 'dueDate', 'isDueDateCustom'],
+    name: ['deliveryDate', 'dueDate'],
   });
   const windowDays = countCalendarDays(deliveryDate, dueDate);
+  const isDeliveryInRange = !parseDateField(deliveryDate).error;
 
-  function applyDefaultDueDate(startDate) {
-    form.setValue('isDueDateCustom', false, { shouldDirty: true });
-    form.setValue('dueDate', calculateDueDate(startDate, defaultWindowDays), { shouldDirty: true });
+  function setDueDate(date) {
+    form.setValue('dueDate', date, { shouldDirty: true });
+    form.trigger(COMPARED_DATE_NAMES);
   }
 
   function handleDeliveryChanged(date) {
-    if (!isDueDateCustom) applyDefaultDueDate(date);
-    form.trigger('dueDate');
-  }
-
-  function handleDueChanged() {
-    form.setValue('isDueDateCustom', true, { shouldDirty: true });
-    form.trigger('dueDate');
+    setDueDate(calculateNextDueDate({ deliveryDate, dueDate }, date, defaultWindowDays));
   }
 
   return (
@@ -49,26 +48,26 @@ export default function DateFields({ form }) {
           name="dueDate"
           label="Due date"
           isRequired
-          onChanged={handleDueChanged}
+          onChanged={() => form.trigger('dueDate')}
         />
       </ColumnRow>
-      {deliveryDate > today && (
+      {isDeliveryInRange && deliveryDate > today && (
         <FieldMessage
           tone="warning"
           message="This delivery date is in the future. You can still save."
         />
       )}
-      {windowDays >= 0 && (
+      {isDeliveryInRange && windowDays >= 0 && (
         <AppText variant="caption">
           {formatCount(windowDays, 'day')} after delivery
           {windowDays === defaultWindowDays ? ', your default in Settings.' : '.'}
         </AppText>
       )}
-      {windowDays !== defaultWindowDays && (
+      {isDeliveryInRange && windowDays !== defaultWindowDays && (
         <ChoiceChips
           icon="refresh"
           choices={[{ text: `Use ${formatCount(defaultWindowDays, 'day')}` }]}
-          onChoose={() => applyDefaultDueDate(deliveryDate)}
+          onChoose={() => setDueDate(calculateDueDate(deliveryDate, defaultWindowDays))}
         />
       )}
     </>

@@ -2,24 +2,28 @@ import ActionButton from '../../components/buttons/ActionButton.js';
 import ScrollBody from '../../components/layout/ScrollBody.js';
 import SectionCard from '../../components/layout/SectionCard.js';
 import { useActions, useInitialStoreValue } from '../../context/StoreContext.js';
-import { buildClaimValues, validateClaimForm } from '../../domain/forms/claimForm.js';
+import {
+  buildClaimValues,
+  validateClaimForm,
+  validateNotesForm,
+} from '../../domain/forms/claimForm.js';
 import { selectClaim } from '../../store/state.js';
 import useEditor from '../shared/forms/useEditor.js';
+import useInitialFocus from '../shared/forms/useInitialFocus.js';
 import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
 import ClaimFields from './ClaimFields.js';
-import FollowUpFields from './FollowUpFields.js';
+import NotesField from './NotesField.js';
 
-/** With the `isFollowUpOnly` route parameter it shows only the next action and the notes. */
+/** With the `isNotesOnly` route parameter it shows, checks and saves only the notes. */
 export default function EditClaimScreen({ route }) {
-  const { claimId, isFollowUpOnly = false } = route.params;
+  const { claimId, isNotesOnly = false } = route.params;
   const { updateClaim } = useActions();
-  const defaultValues = useInitialStoreValue((state) =>
-    buildClaimValues(selectClaim(state, claimId), state.settings),
-  );
+  const savedClaim = useInitialStoreValue((state) => selectClaim(state, claimId));
   const { form, isSaving, submitForm, closeEditor } = useEditor({
-    defaultValues,
-    validateValues: validateClaimForm,
+    defaultValues: buildClaimValues(savedClaim),
+    validateValues: isNotesOnly ? validateNotesForm : validateClaimForm,
   });
+  useInitialFocus(form, isNotesOnly ? 'notes' : null);
 
   async function saveClaim(fields) {
     await updateClaim(claimId, fields);
@@ -28,23 +32,23 @@ export default function EditClaimScreen({ route }) {
 
   return (
     <StackScreenFrame
-      title={isFollowUpOnly ? 'Follow-up' : 'Edit Claim'}
+      title={isNotesOnly ? 'Notes' : 'Edit Claim'}
       isEditor
       footer={
         <ActionButton
-          title={isFollowUpOnly ? 'Save' : 'Save Claim'}
+          title={isNotesOnly ? 'Save' : 'Save Claim'}
           isBusy={isSaving}
           onPress={() => submitForm(saveClaim)}
         />
       }
     >
       <ScrollBody>
-        {isFollowUpOnly ? (
+        {isNotesOnly ? (
           <SectionCard>
-            <FollowUpFields form={form} />
+            <NotesField form={form} />
           </SectionCard>
         ) : (
-          <ClaimFields form={form} claimId={claimId} />
+          <ClaimFields form={form} savedClaim={savedClaim} />
         )}
       </ScrollBody>
     </StackScreenFrame>

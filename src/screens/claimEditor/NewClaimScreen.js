@@ -7,6 +7,9 @@ import { useActions, useInitialStoreValue, useSettings } from '../../context/Sto
 import { useToast } from '../../context/ToastContext.js';
 import { useToday } from '../../context/TodayContext.js';
 import { buildNewClaimValues, validateClaimForm } from '../../domain/forms/claimForm.js';
+import { restoreClaimValues } from '../../domain/forms/unsavedClaimForm.js';
+import { buildSuggestionIndex, findCarrierContact } from '../../domain/suggestions.js';
+import { combineClaims } from '../../store/state.js';
 import useEditor from '../shared/forms/useEditor.js';
 import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
 import ClaimFields from './ClaimFields.js';
@@ -20,7 +23,7 @@ function NewClaimForm({ restoredValues }) {
   const [blankValues] = useState(() => buildNewClaimValues(settings, today));
 
   const { form, isSaving, submitForm, closeEditor } = useEditor({
-    defaultValues: { ...blankValues, ...restoredValues },
+    defaultValues: restoredValues ?? blankValues,
     hasUnsavedDefaults: restoredValues !== null,
     validateValues: validateClaimForm,
     // A storage failure must not keep the user on this screen.
@@ -40,8 +43,14 @@ function NewClaimForm({ restoredValues }) {
   }, [form, isSaving, blankValues, scheduleUnsavedClaimWrite]);
 
   async function saveClaim(fields) {
-    const claim = await createClaim(fields);
-    closeEditor(StackActions.replace('ClaimDetail', { claimId: claim.id }));
+    try {
+      const claim = await createClaim(fields);
+      closeEditor(StackActions.replace('ClaimDetail', { claimId: claim.id }));
+    } catch (error) {
+      // createClaim has cancelled the pending write of the unsaved claim.
+      scheduleUnsavedClaimWrite({ ...form.getValues() });
+      throw error;
+    }
   }
 
   return (
@@ -59,19 +68,30 @@ function NewClaimForm({ restoredValues }) {
   );
 }
 
+function selectUnsavedValues(state, today) {
+  if (!state.unsavedClaim) return null;
+  const suggestionIndex = buildSuggestionIndex(combineClaims(state));
+  return restoreClaimValues(state.unsavedClaim, {
+    settings: state.settings,
+    today,
+    findContact: (carrier) => findCarrierContact(suggestionIndex, carrier),
+  });
+}
+
 /** Offers the unsaved claim first, if there is one, so that new typing cannot overwrite it. */
 export default function NewClaimScreen() {
-  const unsavedClaim = useInitialStoreValue((state) => state.unsavedClaim);
-  const [choice, setChoice] = useState(unsavedClaim ? null : 'blank');
+  const today = useToday();
+  const unsavedValues = useInitialStoreValue((state) => selectUnsavedValues(state, today));
+  const [choice, setChoice] = useState(unsavedValues ? null : 'blank');
 
   if (choice === null) {
     return (
       <UnsavedClaimPrompt
-        unsavedClaim={unsavedClaim}
+        values={unsavedValues}
         onContinue={() => setChoice('continue')}
         onDiscarded={() => setChoice('blank')}
       />
     );
   }
-  return <NewClaimForm restoredValues={choice === 'continue' ? unsavedClaim : null} />;
+  return <NewClaimForm restoredValues={choice === 'continue' ? unsavedValues : null} />;
 }

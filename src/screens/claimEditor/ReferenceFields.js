@@ -1,15 +1,14 @@
 import { useFormState, useWatch } from 'react-hook-form';
 import FieldMessage from '../../components/fields/FieldMessage.js';
 import FormTextField, { IDENTIFIER_INPUT_PROPS } from '../../components/fields/FormTextField.js';
-import { useAllClaims } from '../../context/StoreContext.js';
 import { STATUS_LABELS } from '../../domain/status.js';
 import { findClaimWithSamePro } from '../../domain/suggestions.js';
 import { formatDate } from '../../utils/calendarDate.js';
 import { joinText } from '../../utils/text.js';
 
-function DuplicateProWarning({ form, claimId }) {
+function DuplicateProWarning({ form, suggestionIndex, claimId }) {
   const [carrier, proNumber] = useWatch({ control: form.control, name: ['carrier', 'proNumber'] });
-  const otherClaim = findClaimWithSamePro(useAllClaims(), { claimId, carrier, proNumber });
+  const otherClaim = findClaimWithSamePro(suggestionIndex, { claimId, carrier, proNumber });
   if (!otherClaim) return null;
 
   const name = joinText(
@@ -24,7 +23,7 @@ function DuplicateProWarning({ form, claimId }) {
   );
 }
 
-export default function ReferenceFields({ form, claimId }) {
+export default function ReferenceFields({ form, suggestionIndex, claimId }) {
   const { errors } = useFormState({ control: form.control, name: ['proNumber', 'bolNumber'] });
   const isErrorShared = errors.proNumber?.message === errors.bolNumber?.message;
 
@@ -38,7 +37,7 @@ export default function ReferenceFields({ form, claimId }) {
         isErrorHidden={isErrorShared}
         {...IDENTIFIER_INPUT_PROPS}
       >
-        <DuplicateProWarning form={form} claimId={claimId} />
+        <DuplicateProWarning form={form} suggestionIndex={suggestionIndex} claimId={claimId} />
       </FormTextField>
       <FormTextField
         form={form}

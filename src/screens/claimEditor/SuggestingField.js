@@ -1,19 +1,17 @@
-import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import ChoiceChips from '../../components/fields/ChoiceChips.js';
 import FormTextField from '../../components/fields/FormTextField.js';
-import { useAllClaims } from '../../context/StoreContext.js';
-import { collectEarlierValues, selectSuggestions } from '../../domain/suggestions.js';
+import { selectSuggestions } from '../../domain/suggestions.js';
 
-/** Suggests the values of `name` on earlier claims. `onChosen` gets the value's latest claim. */
-export default function SuggestingField({ form, name, onChosen, ...fieldProps }) {
-  const claims = useAllClaims();
-  const earlierValues = useMemo(() => collectEarlierValues(claims, name), [claims, name]);
+/** Suggests the values of `name` on earlier claims. `onChosen(text)` follows a tap on one. */
+export default function SuggestingField({ form, name, suggestionIndex, onChosen, ...fieldProps }) {
   const typedText = useWatch({ control: form.control, name });
+  // A value that the form opened with is complete.
+  const isPrefilled = typedText !== '' && typedText === form.formState.defaultValues[name];
 
-  function chooseSuggestion({ text, claim }) {
+  function chooseSuggestion({ text }) {
     form.setValue(name, text, { shouldDirty: true });
-    onChosen?.(claim);
+    onChosen?.(text);
   }
 
   return (
@@ -27,7 +25,7 @@ export default function SuggestingField({ form, name, onChosen, ...fieldProps })
       <ChoiceChips
         icon="time-outline"
         isScrollable
-        choices={selectSuggestions(earlierValues, typedText)}
+        choices={isPrefilled ? [] : selectSuggestions(suggestionIndex, name, typedText)}
         onChoose={chooseSuggestion}
       />
     </FormTextField>

@@ -10,14 +10,14 @@ import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
 
 const MAX_PREVIEW_LENGTH = 60;
 
-export default function UnsavedClaimPrompt({ unsavedClaim, onContinue, onDiscarded }) {
+export default function UnsavedClaimPrompt({ values, onContinue, onDiscarded }) {
   const { discardUnsavedClaim } = useActions();
   const { runAction, isBusy } = useGuardedAction();
   const summary = joinText(
     [
-      truncateText(unsavedClaim.carrier, MAX_PREVIEW_LENGTH),
-      truncateText(formatReference(unsavedClaim), MAX_PREVIEW_LENGTH),
-      `Delivered ${formatDate(unsavedClaim.deliveryDate)}`,
+      truncateText(values.carrier, MAX_PREVIEW_LENGTH),
+      truncateText(formatReference(values), MAX_PREVIEW_LENGTH),
+      `Delivered ${formatDate(values.deliveryDate)}`,
     ],
     '\n',
   );
