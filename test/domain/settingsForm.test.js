@@ -26,6 +26,15 @@ describe('settings', () => {
   });
 
   test.each([
+    ['1.200', ',', { defaultWindowDays: 1200 }],
+    ['1,200', ',', {}],
+    ['1.200', '.', {}],
+  ])('a day count %j with the separator %j gives %j', (text, decimalSeparator, expected) => {
+    const { fields } = validateSettingsForm({ defaultWindowDays: text }, decimalSeparator);
+    expect(fields).toEqual(expected);
+  });
+
+  test.each([
     ['DELETE', true],
     [' delete ', true],
     ['delet', false],

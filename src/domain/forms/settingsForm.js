@@ -4,10 +4,14 @@ import { collectResults, parseMultilineField, parseTextField } from './fields.js
 
 export const DELETE_CONFIRMATION_WORD = 'DELETE';
 
-function parseDayCountField(text, minimum, maximum) {
-  const { quantity } = parseQuantity(text.replace(/days?\s*$/i, ''));
-  if (quantity >= minimum && quantity <= maximum) return { value: quantity };
-  return { error: `Enter a whole number of days from ${minimum} to ${formatInteger(maximum)}.` };
+function createDayCountParser(minimum, maximum) {
+  return (text, decimalSeparator) => {
+    const { quantity } = parseQuantity(text.replace(/days?\s*$/i, ''), decimalSeparator);
+    if (quantity >= minimum && quantity <= maximum) return { value: quantity };
+
+    const maximumText = formatInteger(maximum, decimalSeparator);
+    return { error: `Enter a whole number of days from ${minimum} to ${maximumText}.` };
+  };
 }
 
 function parseCurrencyField(text) {
@@ -17,8 +21,8 @@ function parseCurrencyField(text) {
 }
 
 const PARSER_BY_SETTING = {
-  defaultWindowDays: (text) => parseDayCountField(text, 1, 3650),
-  riskThresholdDays: (text) => parseDayCountField(text, 0, 365),
+  defaultWindowDays: createDayCountParser(1, 3650),
+  riskThresholdDays: createDayCountParser(0, 365),
   currency: parseCurrencyField,
   companyName: parseTextField,
   packetHeader: parseMultilineField,
@@ -27,11 +31,15 @@ const PARSER_BY_SETTING = {
   disclaimer: parseMultilineField,
 };
 
+export function buildSettingsValues(settings, names) {
+  return Object.fromEntries(names.map((name) => [name, String(settings[name])]));
+}
+
 /** `values` maps any subset of the setting names to typed text. */
-export function validateSettingsForm(values) {
+export function validateSettingsForm(values, decimalSeparator) {
   const results = Object.entries(values).map(([name, text]) => [
     name,
-    PARSER_BY_SETTING[name](text),
+    PARSER_BY_SETTING[name](text, decimalSeparator),
   ]);
   return collectResults(Object.fromEntries(results));
 }

@@ -1,20 +1,22 @@
 import ActionButton from '../../components/buttons/ActionButton.js';
-import FormTextField from '../../components/fields/FormTextField.js';
 import ScrollBody from '../../components/layout/ScrollBody.js';
 import SectionCard from '../../components/layout/SectionCard.js';
+import { useDependencies } from '../../context/DependenciesContext.js';
 import { useConfirmation } from '../../context/DialogContext.js';
 import { useActions, useSettings, useStoreValue } from '../../context/StoreContext.js';
-import { validateSettingsForm } from '../../domain/forms/settingsForm.js';
 import { hasAnyClaim } from '../../store/state.js';
-import useEditor from '../shared/forms/useEditor.js';
+import { formatAmount } from '../../utils/money.js';
 import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
+import SettingField from './SettingField.js';
 import { SETTING_FIELDS } from './settingFields.js';
+import useSettingsEditor from './useSettingsEditor.js';
 
-function buildCurrencyDialog(previousCurrency, currency) {
+function buildCurrencyDialog(previousCurrency, currency, decimalSeparator) {
+  const amountText = formatAmount(100_00, decimalSeparator);
   return {
     icon: 'cash-outline',
     title: `Change to ${currency}?`,
-    message: `Nothing is converted: 100.00 ${previousCurrency} becomes 100.00 ${currency} on every claim.`,
+    message: `Nothing is converted: ${amountText} ${previousCurrency} becomes ${amountText} ${currency} on every claim.`,
     confirmTitle: 'Change Currency',
     isDestructive: false,
   };
@@ -22,19 +24,17 @@ function buildCurrencyDialog(previousCurrency, currency) {
 
 export default function SettingEditorScreen({ route }) {
   const { name } = route.params;
-  const { label, hint, inputProps } = SETTING_FIELDS[name];
+  const { label, shortLabel = label } = SETTING_FIELDS[name];
+  const { decimalSeparator } = useDependencies();
   const settings = useSettings();
   const hasClaims = useStoreValue(hasAnyClaim);
   const { updateSettings } = useActions();
   const requestConfirmation = useConfirmation();
-  const { form, isSaving, submitForm, closeEditor } = useEditor({
-    defaultValues: { [name]: String(settings[name]) },
-    validateValues: validateSettingsForm,
-  });
+  const { form, isSaving, submitForm, closeEditor } = useSettingsEditor([name], name);
 
   async function saveSetting(fields) {
     if (name === 'currency' && hasClaims && fields.currency !== settings.currency) {
-      const dialog = buildCurrencyDialog(settings.currency, fields.currency);
+      const dialog = buildCurrencyDialog(settings.currency, fields.currency, decimalSeparator);
       if (!(await requestConfirmation(dialog))) return;
     }
     await updateSettings(fields);
@@ -44,21 +44,13 @@ export default function SettingEditorScreen({ route }) {
   const submitSetting = () => submitForm(saveSetting);
   return (
     <StackScreenFrame
-      title="Edit Setting"
+      title={shortLabel}
       isEditor
       footer={<ActionButton title="Save" isBusy={isSaving} onPress={submitSetting} />}
     >
       <ScrollBody>
         <SectionCard>
-          <FormTextField
-            form={form}
-            name={name}
-            label={label}
-            hint={hint}
-            autoFocus
-            onSubmitEditing={inputProps.multiline ? undefined : submitSetting}
-            {...inputProps}
-          />
+          <SettingField form={form} name={name} onSubmitEditing={submitSetting} />
         </SectionCard>
       </ScrollBody>
     </StackScreenFrame>

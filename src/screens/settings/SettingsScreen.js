@@ -5,14 +5,16 @@ import TitledSection from '../../components/layout/TitledSection.js';
 import ListRow from '../../components/lists/ListRow.js';
 import RowGroup from '../../components/lists/RowGroup.js';
 import { useSettings } from '../../context/StoreContext.js';
+import { formatCount } from '../../utils/quantity.js';
 import { truncateText } from '../../utils/text.js';
 import TabScreenFrame from '../shared/frames/TabScreenFrame.js';
 import DataSection from './DataSection.js';
-import { SETTING_FIELDS } from './settingFields.js';
+import { PACKET_SETTING_NAMES, SETTING_FIELDS } from './settingFields.js';
 
 const SETTING_NAMES_BY_GROUP = {
   'Deadlines and currency': ['defaultWindowDays', 'riskThresholdDays', 'currency'],
-  Packet: ['companyName', 'packetHeader', 'defaultReceiver', 'defaultLocation', 'disclaimer'],
+  Packet: PACKET_SETTING_NAMES,
+  'New claims': ['defaultReceiver', 'defaultLocation'],
 };
 
 // A longer value is shown below its label instead of beside it.
@@ -20,9 +22,10 @@ const MAX_INLINE_VALUE_LENGTH = 18;
 const MAX_PREVIEW_LENGTH = 100;
 
 function SettingRow({ name, value, onPress }) {
-  const { label, formatValue = String } = SETTING_FIELDS[name];
-  const valueText =
-    truncateText(formatValue(value), MAX_PREVIEW_LENGTH).replace(/\s+/g, ' ') || 'Not set';
+  const { label, unit } = SETTING_FIELDS[name];
+  const valueText = unit
+    ? formatCount(value, unit)
+    : truncateText(value, MAX_PREVIEW_LENGTH).replace(/\s+/g, ' ') || 'Not set';
   const isInline = valueText.length <= MAX_INLINE_VALUE_LENGTH;
   const valueElement = (
     <AppText variant="caption" numberOfLines={1}>
@@ -45,6 +48,12 @@ function SettingRow({ name, value, onPress }) {
 
 export default function SettingsScreen({ navigation }) {
   const settings = useSettings();
+
+  function openEditor(name) {
+    const routeName = PACKET_SETTING_NAMES.includes(name) ? 'PacketSettings' : 'SettingEditor';
+    navigation.navigate(routeName, { name });
+  }
+
   return (
     <TabScreenFrame title="Settings">
       <ScrollBody>
@@ -56,7 +65,7 @@ export default function SettingsScreen({ navigation }) {
                   key={name}
                   name={name}
                   value={settings[name]}
-                  onPress={() => navigation.navigate('SettingEditor', { name })}
+                  onPress={() => openEditor(name)}
                 />
               ))}
             </RowGroup>

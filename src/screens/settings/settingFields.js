@@ -1,17 +1,22 @@
-import { formatCount } from '../../utils/quantity.js';
-
 const DAY_COUNT_FIELD = {
-  formatValue: (dayCount) => formatCount(dayCount, 'day'),
+  unit: 'day',
   inputProps: { keyboardType: 'number-pad', selectTextOnFocus: true },
 };
 const NAME_FIELD = { inputProps: { autoCapitalize: 'words', autoCorrect: false } };
 const MULTILINE_FIELD = { inputProps: { multiline: true } };
 
-/** How each setting is presented, by its name in the settings record. */
+/** The settings that share the Packet Settings form. */
+export const PACKET_SETTING_NAMES = ['companyName', 'packetHeader', 'disclaimer'];
+
+/**
+ * How each setting is presented, by its name in the settings record. `shortLabel` titles the editor
+ * where `label` does not fit a small phone's top bar.
+ */
 export const SETTING_FIELDS = {
   defaultWindowDays: {
     ...DAY_COUNT_FIELD,
     label: 'Default claim window',
+    shortLabel: 'Claim window',
     hint: 'Days from delivery to the due date of a new claim. Saved claims keep their dates.',
   },
   riskThresholdDays: {
