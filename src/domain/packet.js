@@ -1,101 +1,103 @@
-import { formatDate } from '../utils/calendarDate.js';
-import { formatMoney } from '../utils/money.js';
-import { formatInteger } from '../utils/quantity.js';
-import { joinText } from '../utils/text.js';
+import { convertToCalendarDate, formatDate } from '../utils/calendarDate.js';
 import { CLAIM_TYPE_LABELS } from './claim.js';
+import { describeAge } from './deadline.js';
 import { groupEvidenceLabels } from './evidence.js';
-import { CONDITION_LABELS } from './lineItems.js';
+import { buildLineItemsSection, buildTotalRow, buildTotalSection } from './packetAmounts.js';
 import {
-  calculateEstimatedValue,
-  calculateLineValue,
-  calculateSubtotal,
-  countAffectedUnits,
-  getUnresolvedLines,
-  hasOverride,
-} from './value.js';
+  createFieldRow,
+  createListRows,
+  createRow,
+  createSection,
+  formatDocument,
+} from './packetDocument.js';
+import { isWaiting } from './status.js';
 
-const joinLines = (lines) => joinText(lines, '\n');
-const joinParagraphs = (paragraphs) => joinText(paragraphs, '\n\n');
-const formatField = (label, value) => value && `${label}: ${value}`;
-const formatSection = (title, body) => body && `${title}\n${body}`;
-const formatList = (title, items) =>
-  formatSection(title, joinLines(items.map((item) => `- ${item}`)));
+const createDateRow = (label, date) => createFieldRow(label, date && formatDate(date));
 
-function formatLineTitle({ description, sku, condition }) {
-  return joinText([description, sku && `SKU ${sku}`, CONDITION_LABELS[condition]], ' | ');
-}
-
-function formatLineItem(lineItem, index, currency) {
-  const { qtyShipped, qtyReceived, qtyRejected, unitValueMinor } = lineItem;
-  return joinLines([
-    `${index + 1}. ${formatLineTitle(lineItem)}`,
-    `Shipped ${formatInteger(qtyShipped)} | Received ${formatInteger(qtyReceived)} | ` +
-      `Rejected ${formatInteger(qtyRejected)}`,
-    `${formatInteger(countAffectedUnits(lineItem))} x ${formatMoney(unitValueMinor, currency)} = ` +
-      formatMoney(calculateLineValue(lineItem), currency),
+function buildHeaderSection(documentName, settings, today) {
+  return createSection('Header', [
+    [
+      createRow(settings.companyName, 'title'),
+      createRow(settings.packetHeader),
+      createRow(`Freight claim ${documentName}, prepared ${formatDate(today)}`),
+    ],
   ]);
 }
 
-function formatLineItems(claim, currency) {
-  const includedLines = getUnresolvedLines(claim).map((lineItem, index) =>
-    formatLineItem(lineItem, index, currency),
-  );
-  const resolvedLines = claim.lineItems.filter(({ resolved }) => resolved).map(formatLineTitle);
-  return joinParagraphs([
-    formatSection('LINE ITEMS', joinParagraphs(includedLines)),
-    formatList('Resolved, not included in the total:', resolvedLines),
-  ]);
+function buildNumberRows(claim) {
+  return [
+    createFieldRow('Carrier', claim.carrier),
+    createFieldRow('PRO number', claim.proNumber),
+    createFieldRow('BOL number', claim.bolNumber),
+    createFieldRow('Carrier claim number', claim.carrierClaimNumber),
+    createFieldRow('Our reference', claim.referenceNumber),
+  ];
 }
 
-function formatTotal(claim, currency) {
-  const totalText = formatMoney(calculateEstimatedValue(claim), currency);
-  return joinLines([
-    hasOverride(claim) && `Lines subtotal: ${formatMoney(calculateSubtotal(claim), currency)}`,
-    `Estimated total: ${totalText}${totalText.startsWith(currency) ? '' : ` (${currency})`}`,
-  ]);
-}
-
-function formatEvidence(claim) {
+function buildEvidenceSection(claim) {
   const labels = groupEvidenceLabels(claim);
-  return formatSection(
+  return createSection(
+    'Evidence',
+    [
+      createListRows('Held', labels.held),
+      createListRows('Missing (required)', labels.missing),
+      createListRows('Not included (optional)', labels.notIncluded),
+      createListRows('Not applicable', labels.notApplicable),
+    ],
     'EVIDENCE',
-    joinParagraphs([
-      formatList('Held:', labels.held),
-      formatList('Missing (required):', labels.missing),
-      formatList('Not included (optional):', labels.notIncluded),
-      formatList('Not applicable:', labels.notApplicable),
-    ]),
   );
 }
 
-/** Returns the plain-text packet. It uses no column alignment, so it reads in any font. */
+export function buildPacketSections(claim, settings, today) {
+  return [
+    buildHeaderSection('packet', settings, today),
+    createSection('Claim type', [[createFieldRow('Claim type', CLAIM_TYPE_LABELS[claim.type])]]),
+    createSection('Shipment', [
+      [
+        ...buildNumberRows(claim),
+        createFieldRow('Vendor', claim.vendor),
+        createFieldRow('Shipped from', claim.origin),
+      ],
+    ]),
+    createSection('Dates', [
+      [
+        createDateRow('Ship date', claim.shipDate),
+        createDateRow('Delivery date', claim.deliveryDate),
+        createDateRow('Discovered on', claim.discoveredDate),
+        createDateRow('Claim due date', claim.dueDate),
+      ],
+    ]),
+    createSection('Receiver and location', [
+      [createFieldRow('Received by', claim.receiver), createFieldRow('Location', claim.location)],
+    ]),
+    createSection('Carrier contact', [[createFieldRow('Carrier contact', claim.carrierContact)]]),
+    buildLineItemsSection(claim, settings.currency),
+    buildTotalSection(claim, settings.currency),
+    buildEvidenceSection(claim),
+    createSection('Notes', [[createRow(claim.notes)]], 'NOTES'),
+    createSection('Disclaimer', [[createRow(settings.disclaimer)]]),
+  ].filter(Boolean);
+}
+
 export function buildPacketText(claim, settings, today) {
-  return joinParagraphs([
-    joinLines([
-      settings.companyName,
-      settings.packetHeader,
-      `Freight claim packet, prepared ${formatDate(today)}`,
+  return formatDocument(buildPacketSections(claim, settings, today));
+}
+
+export function hasFollowUpText(claim) {
+  return isWaiting(claim) || claim.status === 'denied';
+}
+
+/** The short text that asks the carrier for the status of a filed claim. */
+export function buildFollowUpSections(claim, settings, today) {
+  const { filedAt } = claim;
+  const filingText =
+    filedAt && `${formatDate(convertToCalendarDate(filedAt))} (${describeAge(filedAt, today)})`;
+  return [
+    buildHeaderSection('follow-up', settings, today),
+    createSection('Claim numbers', [buildNumberRows(claim)]),
+    createSection('Filing date and total', [
+      [createFieldRow('Filed on', filingText), buildTotalRow(claim, settings.currency)],
     ]),
-    formatField('Claim type', CLAIM_TYPE_LABELS[claim.type]),
-    joinLines([
-      formatField('Carrier', claim.carrier),
-      formatField('PRO number', claim.proNumber),
-      formatField('BOL number', claim.bolNumber),
-      formatField('Vendor', claim.vendor),
-    ]),
-    joinLines([
-      formatField('Delivery date', formatDate(claim.deliveryDate)),
-      formatField('Claim due date', formatDate(claim.dueDate)),
-    ]),
-    joinLines([
-      formatField('Received by', claim.receiver),
-      formatField('Location', claim.location),
-    ]),
-    formatField('Carrier contact', claim.carrierContact),
-    formatLineItems(claim, settings.currency),
-    formatTotal(claim, settings.currency),
-    formatEvidence(claim),
-    formatSection('NOTES', claim.notes),
-    settings.disclaimer,
-  ]);
+    createSection('Request', [[createRow('Please send us the current status of this claim.')]]),
+  ];
 }

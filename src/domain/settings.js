@@ -8,3 +8,8 @@ export const DEFAULT_SETTINGS = {
   defaultLocation: '',
   disclaimer: 'Prepared from manually entered records. All values are estimates.',
 };
+
+/** Returns the name of the first empty setting that identifies a packet's sender, if there is one. */
+export function findMissingSenderSetting(settings) {
+  return ['companyName', 'packetHeader'].find((name) => settings[name] === '');
+}

@@ -1,41 +1,47 @@
+import { useState } from 'react';
 import { useDependencies } from '../../context/DependenciesContext.js';
 import { useActions } from '../../context/StoreContext.js';
 import { useToast } from '../../context/ToastContext.js';
 import { formatReference } from '../../domain/claim.js';
-import useGuardedAction from '../shared/forms/useGuardedAction.js';
+import { formatDocument } from '../../domain/packetDocument.js';
 
-/** Copy and Share Text. Each is logged only after it has succeeded. */
-export default function usePacketDelivery(claim, packetText) {
+/**
+ * Copy and Share Text, each logged only after it has succeeded. `deliveryMethod` is the latest
+ * success, `copied` or `shared`, or null. Neither holds its button: on iOS, the promise of a share
+ * that is cancelled inside the chosen app never settles.
+ */
+export default function usePacketDelivery(claim, { title, subject }, sections) {
   const { copyText, shareText } = useDependencies();
   const { logActivity } = useActions();
   const { reportSuccess, reportFailure } = useToast();
-  const copyAction = useGuardedAction(() =>
-    reportFailure('Couldn’t copy the packet. Try again, or use Share Text.'),
-  );
-  const shareAction = useGuardedAction(() =>
-    reportFailure('Couldn’t share the packet. Try again, or use Copy.'),
-  );
+  const [deliveryMethod, setDeliveryMethod] = useState(null);
+  const noun = title.toLowerCase();
 
-  function logDelivery(detail) {
-    return logActivity([claim.id], { kind: 'packetCopied', detail }).then(
+  function recordDelivery(method) {
+    const detail = `${title} ${method}`;
+    setDeliveryMethod(method);
+    logActivity([claim.id], { kind: 'packetCopied', detail }).then(
       () => reportSuccess(detail),
-      () => reportFailure(`${detail}, but it couldn’t be added to the activity log.`),
+      (error) => reportFailure(`${detail}, but it couldn’t be added to the activity log.`, error),
     );
   }
 
-  async function copyPacket() {
-    await copyText(packetText);
-    await logDelivery('Packet copied');
+  function copyDocument() {
+    copyText(formatDocument(sections)).then(
+      () => recordDelivery('copied'),
+      (error) => reportFailure(`Couldn’t copy the ${noun}. Try again, or use Share Text.`, error),
+    );
   }
 
-  async function sharePacket() {
-    const title = `Freight claim, ${claim.carrier}, ${formatReference(claim)}`;
-    if (await shareText({ title, text: packetText })) await logDelivery('Packet shared');
+  function shareDocument() {
+    shareText({
+      title: `${subject}, ${claim.carrier}, ${formatReference(claim)}`,
+      text: formatDocument(sections),
+    }).then(
+      (isShared) => isShared && recordDelivery('shared'),
+      (error) => reportFailure(`Couldn’t share the ${noun}. Try again, or use Copy.`, error),
+    );
   }
 
-  return {
-    copyPacket: () => copyAction.runAction(copyPacket),
-    sharePacket: () => shareAction.runAction(sharePacket),
-    isSharing: shareAction.isBusy,
-  };
+  return { copyDocument, shareDocument, deliveryMethod };
 }

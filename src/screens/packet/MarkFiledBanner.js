@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import TextButton from '../../components/buttons/TextButton.js';
+import IconText from '../../components/display/IconText.js';
+import WrapRow from '../../components/layout/WrapRow.js';
+import { contentColumn, spacing, tones } from '../../theme/index.js';
+
+// The share sheet does not report whether anything was sent.
+const MESSAGE_BY_METHOD = {
+  copied: 'Copied. Once you have sent it:',
+  shared: 'Once you have sent it:',
+};
+
+export default function MarkFiledBanner({ deliveryMethod, onPress }) {
+  return (
+    <View style={styles.band}>
+      <WrapRow isSpread gap={spacing.sm} rowGap={0} style={styles.content}>
+        <IconText icon="checkmark-circle" color={tones.success.text} style={styles.message}>
+          {MESSAGE_BY_METHOD[deliveryMethod]}
+        </IconText>
+        <TextButton
+          title="Mark as Filed"
+          variant="heading"
+          color={tones.success.text}
+          onPress={onPress}
+        />
+      </WrapRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: { backgroundColor: tones.success.tint },
+  content: { ...contentColumn, paddingHorizontal: spacing.lg },
+  message: { paddingVertical: spacing.sm },
+});
