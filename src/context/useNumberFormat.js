@@ -1,5 +1,5 @@
 import { formatMoney } from '../utils/money.js';
-import { formatInteger } from '../utils/quantity.js';
+import { formatCount, formatInteger } from '../utils/quantity.js';
 import { useDependencies } from './DependenciesContext.js';
 import { useSettings } from './StoreContext.js';
 
@@ -12,6 +12,7 @@ export default function useNumberFormat() {
     decimalSeparator,
     formatMoney: (amountMinor) =>
       formatMoney(amountMinor, currency, decimalSeparator).replace('-', '−'),
+    formatCount: (count, noun) => formatCount(count, noun, decimalSeparator),
     formatQuantity: (quantity) => formatInteger(quantity, decimalSeparator),
   };
 }

@@ -11,10 +11,9 @@ import {
 } from '../../domain/value.js';
 import { colors } from '../../theme/index.js';
 import { formatDate } from '../../utils/calendarDate.js';
-import { formatCount } from '../../utils/quantity.js';
 
 function DeadlineNote({ claim }) {
-  const { formatMoney } = useNumberFormat();
+  const { formatMoney, formatCount } = useNumberFormat();
   const lateDayCount = countDaysFiledLate(claim);
   const detail =
     claim.amountReceivedMinor === null
