@@ -30,7 +30,10 @@ export function getUnresolvedLines(claim) {
 }
 
 export function calculateSubtotal(claim) {
-  return sumLineValues(getUnresolvedLines(claim));
+  return claim.lineItems.reduce(
+    (total, lineItem) => (lineItem.resolved ? total : total + calculateLineValue(lineItem)),
+    0,
+  );
 }
 
 export function sumAdjustments(claim) {

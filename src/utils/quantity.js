@@ -30,6 +30,6 @@ export function formatInteger(integer, decimalSeparator = '.') {
 }
 
 /** Returns "1 claim" or "1,200 claims" for `noun` "claim". */
-export function formatCount(count, noun) {
-  return `${formatInteger(count)} ${noun}${count === 1 ? '' : 's'}`;
+export function formatCount(count, noun, decimalSeparator) {
+  return `${formatInteger(count, decimalSeparator)} ${noun}${count === 1 ? '' : 's'}`;
 }
