@@ -59,3 +59,9 @@ export function findUncountedUnits(lineItem, lineItems) {
   );
   return unitCount > 0 ? { condition, unitCount } : null;
 }
+
+/** Whether `lineItem` is short while another line of the product includes its own shortage too. */
+export function isShortageRepeated(lineItem, lineItems) {
+  if (lineItem.condition !== 'short') return false;
+  return listPartnerLines(lineItem, 'short', lineItems).some((other) => other.includesShortage);
+}

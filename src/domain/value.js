@@ -40,17 +40,26 @@ export function sumAdjustments(claim) {
   return claim.adjustments.reduce((total, { amountMinor }) => total + amountMinor, 0);
 }
 
-export function hasExcessCredit(claim) {
-  return calculateSubtotal(claim) + sumAdjustments(claim) < 0;
+/** The unresolved lines plus the adjustments, which is negative if credits exceed the rest. */
+export function calculateNetTotal(claim) {
+  return calculateSubtotal(claim) + sumAdjustments(claim);
 }
 
-/** The estimate without an override: the unresolved lines plus the adjustments, at least 0. */
+export function hasExcessCredit(claim) {
+  return calculateNetTotal(claim) < 0;
+}
+
+/** The estimate without an override. */
 export function calculateItemizedValue(claim) {
-  return Math.max(0, calculateSubtotal(claim) + sumAdjustments(claim));
+  return Math.max(0, calculateNetTotal(claim));
 }
 
 export function hasOverride(claim) {
   return typeof claim.estimatedValueOverrideMinor === 'number';
+}
+
+export function isEstimateHeldAtZero(claim) {
+  return !hasOverride(claim) && hasExcessCredit(claim);
 }
 
 export function calculateEstimatedValue(claim) {

@@ -95,6 +95,12 @@ describe('a damaged + short line', () => {
     expectText('Damaged + short · 15 × $12.00');
   });
 
+  test('a new short line of the same product says so before Save', async () => {
+    await launchNewLine({ type: 'short', lines: [COMBINED_LINE] });
+    await fillFields({ Description: 'Tile', Shipped: '100', Received: '90', 'Unit value': '12' });
+    expectText('Also counted as short on another line');
+  });
+
   test('gives 300.00 with Received corrected to 80, and asks nothing', async () => {
     await launchSavedLine([COMBINED_LINE]);
     await fillFields({ Received: '80' });

@@ -1,6 +1,6 @@
 // `formatQuantity` and `formatMoney` are those of useNumberFormat.
 import { getConditionLabel } from '../../../domain/lineItems.js';
-import { findUncountedUnits } from '../../../domain/uncountedUnits.js';
+import { findUncountedUnits, isShortageRepeated } from '../../../domain/uncountedUnits.js';
 import { countAffectedUnits, listCountedUnits } from '../../../domain/value.js';
 import { colors } from '../../../theme/index.js';
 import { joinText } from '../../../utils/text.js';
@@ -20,14 +20,16 @@ export function describeLine(lineItem, { formatQuantity, formatMoney }) {
   ]);
 }
 
-/** Returns `{ note, noteColor }` for a line whose units are not all in the estimate, or null. */
-export function describeLineNote(lineItem, lineItems, { formatQuantity }) {
-  if (lineItem.resolved) return { note: 'Resolved, not counted', noteColor: colors.success };
-
+function findLineWarning(lineItem, lineItems, { formatQuantity }) {
   const units = findUncountedUnits(lineItem, lineItems);
-  if (!units && countAffectedUnits(lineItem) > 0) return null;
-  const note = units
-    ? `${formatQuantity(units.unitCount)} ${units.condition} not counted`
-    : 'Adds nothing to the estimate';
-  return { note, noteColor: colors.warning };
+  if (units) return `${formatQuantity(units.unitCount)} ${units.condition} not counted`;
+  if (countAffectedUnits(lineItem) === 0) return 'Adds nothing to the estimate';
+  return isShortageRepeated(lineItem, lineItems) ? 'Also counted as short on another line' : null;
+}
+
+/** Returns `{ note, noteColor }` for a line whose units are not each counted once, or null. */
+export function describeLineNote(lineItem, lineItems, numberFormat) {
+  if (lineItem.resolved) return { note: 'Resolved, not counted', noteColor: colors.success };
+  const warning = findLineWarning(lineItem, lineItems, numberFormat);
+  return warning && { note: warning, noteColor: colors.warning };
 }

@@ -1,0 +1,48 @@
+import { formatAmount, removeMinusSign } from '../../utils/money.js';
+import { normalizeText } from '../../utils/text.js';
+import { collectResults, parseMoneyField, parseTextField } from './fields.js';
+
+export const DIRECTION_LABELS = { add: 'Add to estimate', subtract: 'Subtract' };
+export const SUGGESTED_LABELS = ['Freight charges', 'Repair', 'Salvage', 'Discount'];
+
+const CREDIT_LABEL_PATTERN = /\b(salvage|discount)\b/;
+
+export const NEW_ADJUSTMENT_VALUES = {
+  label: '',
+  direction: 'add',
+  isDirectionCustom: false,
+  amountText: '',
+};
+
+export function buildAdjustmentValues({ label, amountMinor }, decimalSeparator) {
+  return {
+    label,
+    direction: amountMinor < 0 ? 'subtract' : 'add',
+    isDirectionCustom: false,
+    amountText: formatAmount(Math.abs(amountMinor), decimalSeparator),
+  };
+}
+
+/** The direction follows the label until the user chooses one. */
+export function deriveDirection({ label, direction, isDirectionCustom }) {
+  if (isDirectionCustom) return direction;
+  return CREDIT_LABEL_PATTERN.test(normalizeText(label)) ? 'subtract' : 'add';
+}
+
+/** `direction` alone gives the sign, so a minus sign typed with Subtract does not negate it twice. */
+export function validateAdjustmentForm(values, { decimalSeparator, currency }) {
+  const { fields, errors } = collectResults({
+    label: parseTextField(values.label),
+    amountText: parseMoneyField(removeMinusSign(values.amountText), {
+      decimalSeparator,
+      currency,
+      messages: { empty: 'Enter the amount.' },
+    }),
+  });
+  const { label, amountText: magnitudeMinor } = fields;
+  if (label === '') errors.label = 'Enter what it is for, or tap one below.';
+  if (magnitudeMinor === 0) errors.amountText = 'Enter an amount above 0.';
+
+  const amountMinor = values.direction === 'subtract' ? -magnitudeMinor : magnitudeMinor;
+  return { fields: { label, amountMinor }, errors };
+}
