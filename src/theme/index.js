@@ -31,6 +31,13 @@ export const tones = {
   neutral: { text: '#475569', tint: '#f1f5f9', emphasis: colors.text, edge: colors.primary },
 };
 
+/** The Summary's bars. `ages` darken with the days since filing; the last is for no filing date. */
+export const chartColors = {
+  ages: ['#93c5fd', '#60a5fa', colors.primary, '#1e3a8a', colors.fieldBorder],
+  received: colors.progress,
+  remainder: colors.outline,
+};
+
 export const shadows = {
   card: '0 1px 2px rgba(15, 23, 42, 0.05)',
   floating: '0 6px 16px rgba(15, 23, 42, 0.25)',

@@ -3,8 +3,12 @@ import { colors, spacing } from '../../theme/index.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 
-// A longer value is set smaller, so that the largest amount stays on one line at 320 points.
-const MAX_FULL_SIZE_LENGTH = 14;
+const MAX_LENGTH_BY_VARIANT = { countdown: 11, metric: 14, compactMetric: Infinity };
+
+/** Returns the first of `variants` in which `text` stays on one line at 320 points. */
+export function getFigureVariant(text, variants = ['metric', 'compactMetric']) {
+  return variants.find((variant) => text.length <= MAX_LENGTH_BY_VARIANT[variant]);
+}
 
 export default function Metric({ label, value, color, isEditable = false }) {
   return (
@@ -13,10 +17,7 @@ export default function Metric({ label, value, color, isEditable = false }) {
         <AppText variant="overline">{label}</AppText>
         {isEditable && <Icon name="pencil" size={13} color={colors.primary} />}
       </View>
-      <AppText
-        variant={value.length > MAX_FULL_SIZE_LENGTH ? 'compactMetric' : 'metric'}
-        color={color}
-      >
+      <AppText variant={getFigureVariant(value)} color={color}>
         {value}
       </AppText>
     </View>

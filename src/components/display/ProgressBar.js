@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../theme/index.js';
 
 export default function ProgressBar({ label, value, total }) {
-  const percent = total === 0 ? 0 : Math.round((value / total) * 100);
+  const percent = total === 0 ? 0 : Math.min(100, Math.round((value / total) * 100));
   return (
     <View
       accessible

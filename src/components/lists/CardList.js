@@ -1,12 +1,21 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 import { colors, contentColumn, radii, spacing } from '../../theme/index.js';
+import RowDivider from './RowDivider.js';
 
-/** A virtualized list drawn as one card, below `header`. */
-export default function CardList({ items, renderRow, header }) {
+/** A virtualized list drawn as one card, below `header`. `getKey` defaults to an item's `key` or `id`. */
+export default function CardList({
+  items,
+  getKey,
+  renderRow,
+  header,
+  hasDividers = false,
+  initialRowCount = 20,
+}) {
   const renderItem = ({ item, index }) => (
     <View
       style={[styles.row, index === 0 && styles.first, index === items.length - 1 && styles.last]}
     >
+      {hasDividers && index > 0 && <RowDivider />}
       {renderRow(item, index)}
     </View>
   );
@@ -15,8 +24,9 @@ export default function CardList({ items, renderRow, header }) {
     <FlatList
       tabIndex={0}
       data={items}
+      keyExtractor={getKey}
       renderItem={renderItem}
-      initialNumToRender={20}
+      initialNumToRender={initialRowCount}
       windowSize={7}
       ListHeaderComponent={header}
       contentContainerStyle={styles.content}

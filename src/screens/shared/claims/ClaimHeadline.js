@@ -1,26 +1,33 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../../components/display/AppText.js';
 import WrapRow from '../../../components/layout/WrapRow.js';
-import { useSettings } from '../../../context/StoreContext.js';
+import useNumberFormat from '../../../context/useNumberFormat.js';
 import { formatReference } from '../../../domain/claim.js';
 import { calculateEstimatedValue } from '../../../domain/value.js';
 import { spacing } from '../../../theme/index.js';
-import { formatMoney } from '../../../utils/money.js';
 import { joinText } from '../../../utils/text.js';
 
-/** Carrier and estimated value, above the reference and the vendor. */
-export default function ClaimHeadline({ claim }) {
-  const { currency } = useSettings();
+// The amount moves below the carrier rather than leave it less than this.
+const MIN_CARRIER_WIDTH = 130;
+
+/** Carrier and estimated value, above the reference and `detail`, or else the vendor. */
+export default function ClaimHeadline({ claim, detail }) {
+  const { formatMoney } = useNumberFormat();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.headline}>
       <WrapRow isSpread rowGap={0}>
-        <AppText variant="heading" numberOfLines={2} style={styles.carrier}>
+        <AppText
+          variant="heading"
+          numberOfLines={2}
+          style={[styles.carrier, { flexBasis: MIN_CARRIER_WIDTH * fontScale }]}
+        >
           {claim.carrier}
         </AppText>
-        <AppText variant="amount">{formatMoney(calculateEstimatedValue(claim), currency)}</AppText>
+        <AppText variant="amount">{formatMoney(calculateEstimatedValue(claim))}</AppText>
       </WrapRow>
       <AppText variant="caption" numberOfLines={2}>
-        {joinText([formatReference(claim), claim.vendor])}
+        {joinText([formatReference(claim), detail || claim.vendor])}
       </AppText>
     </View>
   );
@@ -28,5 +35,5 @@ export default function ClaimHeadline({ claim }) {
 
 const styles = StyleSheet.create({
   headline: { gap: spacing.xxs },
-  carrier: { flexGrow: 1, flexBasis: '55%' },
+  carrier: { flexGrow: 1 },
 });
