@@ -20,7 +20,6 @@ function NotesRow({ claimId, notes }) {
       <ListRow
         title="Add notes"
         subtitle="Printed in the packet."
-        label="Add notes"
         titleColor={colors.primary}
         hasChevron
         onPress={openEditor}
