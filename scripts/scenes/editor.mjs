@@ -8,8 +8,8 @@ async function captureOptionalFields(user, captureScreen) {
   await user.tapControl('New Claim');
   await captureScreen('collapsed', true);
   await user.tapControl('Show');
-  await user.pickDate('Ship date', '2999-01-01');
-  await user.pickDate('Discovered on', '1899-01-01');
+  await user.pickDate('Ship date', '2199-01-01');
+  await user.pickDate('Discovered on', '1999-01-01');
   await captureScreen('errors', true);
 }
 
@@ -44,6 +44,12 @@ async function captureFollowUp(user, captureScreen) {
   await captureScreen('text');
 }
 
+async function captureNotes(user, captureScreen) {
+  await user.tapFirst(/Nearest deadline/);
+  await user.tapControl(/^Notes: /);
+  await captureScreen('form');
+}
+
 async function captureSettings(user, captureScreen) {
   await user.openTab('Settings');
   await captureScreen('list', true);
@@ -59,6 +65,7 @@ export const scenes = {
   'editor-new': { query: 'sample', runScene: captureOptionalFields },
   'editor-saved': { query: 'sample', runScene: captureSavedClaim },
   'editor-carrier': { query: 'sample', runScene: captureCarrierChange },
+  'editor-notes': { query: 'sample', runScene: captureNotes },
   'editor-packet': { query: 'sample', runScene: captureCopiedPacket },
   'editor-packet-extreme': { query: 'sample=extreme', runScene: captureCopiedPacket },
   'editor-follow-up': { query: 'sample', runScene: captureFollowUp },

@@ -1,5 +1,6 @@
 import { launchApp } from '../support/launchApp.js';
 import {
+  changeAppState,
   expectNoText,
   expectText,
   fillFields,
@@ -39,6 +40,15 @@ describe('in New Claim', () => {
     await tapControls('Alpha');
     await fillFields({ Carrier: carrier });
     expect(getContact()).toBe('');
+  });
+
+  test('a restored unsaved claim still replaces the contact', async () => {
+    await tapControls('Alpha');
+    await changeAppState('background');
+    await app.restartApp();
+    await tapControls('New Claim', 'Continue This Claim');
+    await fillFields({ Carrier: 'Bravo' });
+    expect(getContact()).toBe('Bravo desk');
   });
 
   test('a typed contact stays', async () => {

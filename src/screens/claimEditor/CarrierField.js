@@ -18,20 +18,19 @@ export default function CarrierField({ form, suggestionIndex, savedClaim }) {
   }
 
   return (
-    <>
-      <SuggestingField
-        form={form}
-        name="carrier"
-        label="Carrier"
-        nextName="proNumber"
-        isRequired
-        suggestionIndex={suggestionIndex}
-        onTextEdited={updateContact}
-        onChosen={handleChosen}
-      />
+    <SuggestingField
+      form={form}
+      name="carrier"
+      label="Carrier"
+      nextName="proNumber"
+      isRequired
+      suggestionIndex={suggestionIndex}
+      onTextEdited={updateContact}
+      onChosen={handleChosen}
+    >
       {savedClaim && savedClaim.carrierContact !== '' && (
         <ReplacedContactNotice form={form} savedContact={savedClaim.carrierContact} />
       )}
-    </>
+    </SuggestingField>
   );
 }

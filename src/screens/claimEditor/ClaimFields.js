@@ -4,7 +4,7 @@ import FormTextField from '../../components/fields/FormTextField.js';
 import TitledSection from '../../components/layout/TitledSection.js';
 import { useAllClaims } from '../../context/StoreContext.js';
 import { CLAIM_TYPE_LABELS } from '../../domain/claim.js';
-import { canFollowUp } from '../../domain/status.js';
+import { canFollowUp, hasNextAction } from '../../domain/status.js';
 import { buildSuggestionIndex } from '../../domain/suggestions.js';
 import NextActionFields from '../shared/forms/NextActionFields.js';
 import CarrierField from './CarrierField.js';
@@ -19,6 +19,7 @@ function ClaimFields({ form, savedClaim }) {
   const claims = useAllClaims();
   const suggestionIndex = useMemo(() => buildSuggestionIndex(claims), [claims]);
   const suggestionProps = { form, suggestionIndex };
+  const hasNextActionFields = !savedClaim || canFollowUp(savedClaim) || hasNextAction(savedClaim);
 
   return (
     <>
@@ -55,9 +56,7 @@ function ClaimFields({ form, savedClaim }) {
       </TitledSection>
       <OptionalSection form={form} />
       <TitledSection title="Follow-up">
-        {(!savedClaim || canFollowUp(savedClaim)) && (
-          <NextActionFields form={form} nextName="notes" />
-        )}
+        {hasNextActionFields && <NextActionFields form={form} nextName="notes" />}
         <NotesField form={form} />
       </TitledSection>
     </>

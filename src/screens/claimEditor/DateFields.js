@@ -5,17 +5,18 @@ import FieldMessage from '../../components/fields/FieldMessage.js';
 import ColumnRow from '../../components/layout/ColumnRow.js';
 import { useSettings } from '../../context/StoreContext.js';
 import { useToday } from '../../context/TodayContext.js';
+import useNumberFormat from '../../context/useNumberFormat.js';
 import { calculateDueDate } from '../../domain/deadline.js';
 import { calculateNextDueDate } from '../../domain/forms/claimForm.js';
 import { parseDateField } from '../../domain/forms/dateField.js';
 import { countCalendarDays } from '../../utils/calendarDate.js';
-import { formatCount } from '../../utils/quantity.js';
 import FormDateField from '../shared/forms/FormDateField.js';
 
 const COMPARED_DATE_NAMES = ['deliveryDate', 'dueDate', 'shipDate', 'discoveredDate'];
 
 export default function DateFields({ form }) {
   const { defaultWindowDays } = useSettings();
+  const { formatCount } = useNumberFormat();
   const today = useToday();
   const [deliveryDate, dueDate] = useWatch({
     control: form.control,

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import TextButton from '../../components/buttons/TextButton.js';
+import TouchTarget from '../../components/buttons/TouchTarget.js';
 import AppText from '../../components/display/AppText.js';
 import FormTextField, { IDENTIFIER_INPUT_PROPS } from '../../components/fields/FormTextField.js';
 import ColumnRow from '../../components/layout/ColumnRow.js';
@@ -32,10 +33,12 @@ export default function OptionalSection({ form }) {
   return (
     <TitledSection title="More for the carrier’s form" action={toggleButton}>
       {!isExpanded && (
-        <AppText variant="caption">
-          Optional: your reference, where and when it shipped, the day the problem was found, and
-          the weight.
-        </AppText>
+        <TouchTarget onPress={() => setIsExpanded(true)} style={styles.summary}>
+          <AppText variant="caption">
+            Optional: your reference, where and when it shipped, the day the problem was found, and
+            the weight.
+          </AppText>
+        </TouchTarget>
       )}
       {/* Hidden fields stay mounted, because a failed Save focuses the first invalid one. */}
       <View style={isExpanded ? styles.fields : styles.hidden}>
@@ -89,6 +92,8 @@ export default function OptionalSection({ form }) {
 
 const styles = StyleSheet.create({
   toggle: { justifyContent: 'flex-end' },
+  // Extends through the card's padding, so that the whole card takes the tap.
+  summary: { margin: -spacing.lg, padding: spacing.lg },
   fields: { gap: spacing.md },
   hidden: { display: 'none' },
   dates: { gap: spacing.xs },

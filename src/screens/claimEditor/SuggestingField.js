@@ -4,7 +4,14 @@ import FormTextField from '../../components/fields/FormTextField.js';
 import { selectSuggestions } from '../../domain/suggestions.js';
 
 /** Suggests the values of `name` on earlier claims. `onChosen(text)` follows a tap on one. */
-export default function SuggestingField({ form, name, suggestionIndex, onChosen, ...fieldProps }) {
+export default function SuggestingField({
+  form,
+  name,
+  suggestionIndex,
+  onChosen,
+  children,
+  ...fieldProps
+}) {
   const typedText = useWatch({ control: form.control, name });
   // A value that the form opened with is complete.
   const isPrefilled = typedText !== '' && typedText === form.formState.defaultValues[name];
@@ -28,6 +35,7 @@ export default function SuggestingField({ form, name, suggestionIndex, onChosen,
         choices={isPrefilled ? [] : selectSuggestions(suggestionIndex, name, typedText)}
         onChoose={chooseSuggestion}
       />
+      {children}
     </FormTextField>
   );
 }

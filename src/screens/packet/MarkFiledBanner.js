@@ -14,9 +14,11 @@ export default function MarkFiledBanner({ deliveryMethod, onPress }) {
   return (
     <View style={styles.band}>
       <WrapRow isSpread gap={spacing.sm} rowGap={0} style={styles.content}>
-        <IconText icon="checkmark-circle" color={tones.success.text} style={styles.message}>
-          {MESSAGE_BY_METHOD[deliveryMethod]}
-        </IconText>
+        <View style={styles.message}>
+          <IconText icon="checkmark-circle" color={tones.success.text}>
+            {MESSAGE_BY_METHOD[deliveryMethod]}
+          </IconText>
+        </View>
         <TextButton
           title="Mark as Filed"
           variant="heading"
@@ -31,5 +33,5 @@ export default function MarkFiledBanner({ deliveryMethod, onPress }) {
 const styles = StyleSheet.create({
   band: { backgroundColor: tones.success.tint },
   content: { ...contentColumn, paddingHorizontal: spacing.lg },
-  message: { paddingVertical: spacing.sm },
+  message: { flexGrow: 1, flexBasis: '50%', paddingVertical: spacing.sm },
 });

@@ -5,7 +5,7 @@ import TitledSection from '../../components/layout/TitledSection.js';
 import ListRow from '../../components/lists/ListRow.js';
 import RowGroup from '../../components/lists/RowGroup.js';
 import { useSettings } from '../../context/StoreContext.js';
-import { formatCount } from '../../utils/quantity.js';
+import useNumberFormat from '../../context/useNumberFormat.js';
 import { truncateText } from '../../utils/text.js';
 import TabScreenFrame from '../shared/frames/TabScreenFrame.js';
 import DataSection from './DataSection.js';
@@ -23,6 +23,7 @@ const MAX_PREVIEW_LENGTH = 100;
 
 function SettingRow({ name, value, onPress }) {
   const { label, unit } = SETTING_FIELDS[name];
+  const { formatCount } = useNumberFormat();
   const valueText = unit
     ? formatCount(value, unit)
     : truncateText(value, MAX_PREVIEW_LENGTH).replace(/\s+/g, ' ') || 'Not set';
