@@ -63,7 +63,7 @@ const SCENARIOS = {
   duplicate: { submit: ['Duplicate'] },
   archive: { submit: ['Archive'] },
   'claim delete': { submit: ['Delete', 'Delete Claim'] },
-  'packet log': { path: ['Preview Packet'], submit: ['Copy'] },
+  'packet log': { status: 'filed', path: ['Preview Packet'], submit: ['Copy'] },
   'export log': { path: ['Back', 'Export'], submit: ['Export CSV'] },
   setting: {
     path: ['Back', 'Settings', 'Company name'],
@@ -90,7 +90,7 @@ function listOtherText() {
 }
 
 describe.each(Object.entries(SCENARIOS))('a failed %s', (_name, scenario) => {
-  const { path = [], input = {}, swipedRow, submit } = scenario;
+  const { status = 'draft', path = [], input = {}, swipedRow, submit } = scenario;
   let database;
 
   const readState = () => ({
@@ -107,7 +107,7 @@ describe.each(Object.entries(SCENARIOS))('a failed %s', (_name, scenario) => {
   beforeEach(async () => {
     const storage = await openSqliteStorage();
     database = storage.database;
-    await launchClaimDetail(CLAIM_FIELDS, { repository: storage.repository });
+    await launchClaimDetail({ ...CLAIM_FIELDS, status }, { repository: storage.repository });
     await tapControls(...path);
     await fillFields(input);
     if (swipedRow) await swipeRow(swipedRow, -100);

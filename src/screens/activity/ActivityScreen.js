@@ -1,18 +1,10 @@
 import CardList from '../../components/lists/CardList.js';
-import RowDivider from '../../components/lists/RowDivider.js';
 import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
 import ActivityRow from './ActivityRow.js';
 import ActivityStatusRow from './ActivityStatusRow.js';
 import useActivity from './useActivity.js';
 
-function renderEntry(entry, index) {
-  return (
-    <>
-      {index > 0 && <RowDivider />}
-      <ActivityRow entry={entry} />
-    </>
-  );
-}
+const renderEntry = (entry) => <ActivityRow entry={entry} />;
 
 export default function ActivityScreen({ route }) {
   const { entries, status, retryRead } = useActivity(route.params.claimId);
@@ -21,6 +13,7 @@ export default function ActivityScreen({ route }) {
       <CardList
         items={entries}
         renderRow={renderEntry}
+        hasDividers
         header={<ActivityStatusRow status={status} onRetry={retryRead} />}
       />
     </StackScreenFrame>

@@ -10,19 +10,14 @@ import { formatReference } from '../../domain/claim.js';
 import { STATUS_LABELS } from '../../domain/status.js';
 import { spacing } from '../../theme/index.js';
 import { formatDateTime } from '../../utils/calendarDate.js';
-import { truncateText } from '../../utils/text.js';
+import { truncateName } from '../../utils/text.js';
 import useGuardedAction from '../shared/forms/useGuardedAction.js';
-
-const MAX_NAME_LENGTH = 40;
 
 /** The status and the creation time tell a duplicate from its original. */
 function buildDeleteDialog(claim, today) {
-  const [carrier, reference] = [claim.carrier, formatReference(claim)].map((text) =>
-    truncateText(text, MAX_NAME_LENGTH),
-  );
   return {
     icon: 'trash-outline',
-    title: `Delete ${carrier}, ${reference}?`,
+    title: `Delete ${truncateName(claim.carrier)}, ${truncateName(formatReference(claim))}?`,
     message: `${STATUS_LABELS[claim.status]} claim, created ${formatDateTime(claim.createdAt, today)}. Its lines, evidence and activity are deleted too. This can’t be undone.`,
     confirmTitle: 'Delete Claim',
   };

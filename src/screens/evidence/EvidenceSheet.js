@@ -22,10 +22,8 @@ import {
 import { selectClaim } from '../../store/state.js';
 import { spacing } from '../../theme/index.js';
 import { removeRecord } from '../../utils/records.js';
-import { truncateText } from '../../utils/text.js';
+import { truncateName } from '../../utils/text.js';
 import FormSheet from '../shared/forms/FormSheet.js';
-
-const MAX_TOAST_NAME_LENGTH = 40;
 
 function StateChoice({ form }) {
   const { field } = useController({ control: form.control, name: 'state' });
@@ -85,9 +83,7 @@ export default function EvidenceSheet({ claimId, item, onClose }) {
 
   async function removeItem() {
     const change = await actions.removeEvidenceItem(claimId, item.id);
-    reportUndoable(`Removed: ${truncateText(item.label, MAX_TOAST_NAME_LENGTH)}`, () =>
-      actions.undoChange(change),
-    );
+    reportUndoable(`Item removed: ${truncateName(item.label)}`, () => actions.undoChange(change));
   }
 
   return (

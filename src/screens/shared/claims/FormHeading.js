@@ -4,9 +4,7 @@ import useNumberFormat from '../../../context/useNumberFormat.js';
 import { formatReference } from '../../../domain/claim.js';
 import { calculateEstimatedValue } from '../../../domain/value.js';
 import { spacing } from '../../../theme/index.js';
-import { joinText, truncateText } from '../../../utils/text.js';
-
-const MAX_CARRIER_LENGTH = 60;
+import { joinText, truncateName } from '../../../utils/text.js';
 
 /** Names the claim that a form changes. `detail` follows its numbers. */
 export default function FormHeading({ claim, detail }) {
@@ -15,10 +13,7 @@ export default function FormHeading({ claim, detail }) {
   return (
     <View style={styles.heading}>
       <AppText role="heading" variant="heading">
-        {joinText([
-          truncateText(claim.carrier, MAX_CARRIER_LENGTH),
-          formatMoney(calculateEstimatedValue(claim)),
-        ])}
+        {joinText([truncateName(claim.carrier), formatMoney(calculateEstimatedValue(claim))])}
       </AppText>
       <AppText variant="caption" numberOfLines={3}>
         {joinText([formatReference(claim), claimNumber, detail])}
