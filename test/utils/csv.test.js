@@ -21,6 +21,16 @@ test.each([
   '2027-01-10',
   '1:30',
   '1:30 PM',
+  '1 1/2',
+  '(123)',
+  '125-',
+  '$25',
+  '25 €',
+  'Fri 3/4',
+  '2027-01-10 10:30',
+  'TRUE',
+  '4410-12',
+  '2210-10-12',
 ])('%j gets one leading apostrophe', (text) => {
   expect(encodeTextCell(text)).toBe(`'${text}`);
 });
@@ -29,12 +39,20 @@ test.each(['\tx', '\rx', '1,250'])('%j gets the apostrophe inside its quotes', (
   expect(encodeTextCell(text)).toBe(`"'${text}"`);
 });
 
-test.each(['731190452', '12345678901', '0482-771936', 'Peña Supply', 'Dock 3', 'Market 15', 'E5'])(
-  '%j is exact',
-  (text) => {
-    expect(encodeTextCell(text)).toBe(text);
-  },
-);
+test.each([
+  '731190452',
+  '12345678901',
+  '0482-771936',
+  'Peña Supply',
+  'Dock 3',
+  'Market 15',
+  '4410-55',
+  '(555) 010-0142',
+  '310 lb',
+  'E5',
+])('%j is exact', (text) => {
+  expect(encodeTextCell(text)).toBe(text);
+});
 
 test.each([
   ['Moss Paper, Inc.', '"Moss Paper, Inc."'],
