@@ -43,6 +43,19 @@ describe.each([
   });
 });
 
+test('a chunk is bounded by its rows, however many lines its claims have', async () => {
+  const largeClaim = buildTestClaim({ lines: Array(200).fill({}) });
+  const job = {
+    format: CSV_FORMATS.lineItems,
+    claims: Array(3).fill(largeClaim),
+    settings: DEFAULT_SETTINGS,
+    today: TODAY,
+  };
+  const rowCounts = [];
+  await writeCsvInChunks((text) => rowCounts.push(text.match(/\r\n/g).length), job);
+  expect(rowCounts).toEqual([1, 200, 200, 200]);
+});
+
 describe('any text in any field', () => {
   const text = fc.oneof(
     fc.string({ unit: 'grapheme' }),
