@@ -6,6 +6,7 @@ import { calculateEstimatedValue } from './value.js';
 /** Returns the cached values by which `claim` is sorted, grouped, compared and totaled. */
 export const getClaimKeys = memoizeByIdentity((claim) => ({
   claim,
+  id: claim.id,
   valueMinor: calculateEstimatedValue(claim),
   carrierKey: getNameKey(claim.carrier),
   proKey: getNumberKey(claim.proNumber),
