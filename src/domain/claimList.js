@@ -1,3 +1,5 @@
+import { isBlankText } from '../utils/text.js';
+import { getClaimKeys } from './claimKeys.js';
 import { MAX_SINGLE_LINE_LENGTH } from './limits.js';
 import { buildSearchIndex, searchClaims } from './search.js';
 import { STATUS_LABELS } from './status.js';
@@ -6,22 +8,43 @@ export const FILTER_LABELS = { all: 'All statuses', ...STATUS_LABELS, archived: 
 
 export const DEFAULT_LIST_OPTIONS = { query: '', filterKey: 'all', sortKey: 'dueDate' };
 
-export function hasListFilter({ query, filterKey }) {
-  return query.trim() !== '' || filterKey !== 'all';
+export function isQueryTooLong(query) {
+  return query.trim().length > MAX_SINGLE_LINE_LENGTH;
 }
 
-/** Archived claims are listed under the Archived filter and in any search, and nowhere else. */
-export function selectListedClaims(searchIndex, { query, filterKey }) {
-  if (query.trim().length > MAX_SINGLE_LINE_LENGTH) return [];
+export function hasQuery({ query }) {
+  return !isBlankText(query);
+}
+
+export function hasListFilter(listOptions) {
+  return hasQuery(listOptions) || listOptions.filterKey !== 'all';
+}
+
+/** Returns the listed claims in index order. Only the unfiltered list hides archived claims. */
+export function selectListedClaims(searchIndex, listOptions) {
+  const { query, filterKey } = listOptions;
+  if (isQueryTooLong(query)) return [];
 
   const matches = searchClaims(searchIndex, query);
+  if (!hasListFilter(listOptions)) return matches.filter((claim) => !claim.archived);
+  if (filterKey === 'all') return matches;
   if (filterKey === 'archived') return matches.filter((claim) => claim.archived);
+  return matches.filter((claim) => claim.status === filterKey);
+}
 
-  const includesArchived = query.trim() !== '';
-  return matches.filter(
-    (claim) =>
-      (includesArchived || !claim.archived) && (filterKey === 'all' || claim.status === filterKey),
-  );
+/** Returns the members of `claimSet` in the order of `sortedClaims`, which holds them all. */
+export function applyOrder(claimSet, sortedClaims) {
+  if (claimSet.size === sortedClaims.length) return sortedClaims;
+  return sortedClaims.filter((claim) => claimSet.has(claim));
+}
+
+export function calculateListTotals(claims) {
+  const totals = { claimCount: claims.length, archivedCount: 0, valueMinor: 0 };
+  claims.forEach((claim) => {
+    if (claim.archived) totals.archivedCount += 1;
+    totals.valueMinor += getClaimKeys(claim).valueMinor;
+  });
+  return totals;
 }
 
 export function isClaimListed(claim, listOptions) {

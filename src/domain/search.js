@@ -1,49 +1,44 @@
 import { memoizeByIdentity } from '../utils/records.js';
-import { normalizeIdentifier, normalizeText } from '../utils/text.js';
+import { isBlankText } from '../utils/text.js';
+import { parseQuery } from './searchQuery.js';
+import { buildSearchText, listSearchFields } from './searchText.js';
 
-// The labels that the app prints before a number, and that users therefore type with it.
-const REFERENCE_LABEL_PATTERN = /\b(?:pro|bol)\b[#:]?/g;
-
-/** A newline separates the fields: no normalized query contains one, so no match spans two. */
-export function createSearchEntry(claim) {
-  const carrierKey = normalizeText(claim.carrier);
-  const proKey = normalizeIdentifier(claim.proNumber);
-  return {
-    claim,
-    carrierKey,
-    proKey,
-    names: `${carrierKey}\n${normalizeText(claim.vendor)}`,
-    numbers: `${proKey}\n${normalizeIdentifier(claim.bolNumber)}`,
-  };
-}
-
-export const getSearchEntry = memoizeByIdentity(createSearchEntry);
+export const getSearchEntry = memoizeByIdentity((claim) => ({
+  claim,
+  ...buildSearchText(listSearchFields(claim)),
+}));
 
 export function buildSearchIndex(claims) {
   return claims.map(getSearchEntry);
 }
 
-function selectEntries(entries, term) {
-  const identifier = normalizeIdentifier(term);
-  return entries.filter(
-    (entry) =>
-      entry.names.includes(term) || (identifier !== '' && entry.numbers.includes(identifier)),
-  );
+const lastFilterByEntries = new WeakMap();
+
+/** Remembers its last result for `entries`, so that a keystroke looks up only the word it changed. */
+function filterByTerm(entries, { id, isFoundIn }) {
+  if (lastFilterByEntries.get(entries)?.id !== id) {
+    lastFilterByEntries.set(entries, { id, matches: entries.filter(isFoundIn) });
+  }
+  return lastFilterByEntries.get(entries).matches;
 }
 
-/**
- * Returns the claims that contain `query` in one field, in index order. If there are none, returns
- * those that contain each of its words in any field, so "northline alder" finds carrier and vendor.
- */
-export function searchClaims(searchIndex, query) {
-  const phrase = normalizeText(query);
-  let entries = phrase === '' ? searchIndex : selectEntries(searchIndex, phrase);
+function selectEntries(searchIndex, query) {
+  const { wordTerms, numberTerms } = parseQuery(query);
+  if (wordTerms.length === 0) return [];
 
-  if (entries.length === 0) {
-    const words = phrase.replace(REFERENCE_LABEL_PATTERN, ' ').split(' ').filter(Boolean);
-    if (words.length > 0 && words[0] !== phrase) {
-      entries = [...new Set(words)].reduce(selectEntries, searchIndex);
-    }
-  }
+  const wordMatches = wordTerms.reduce(filterByTerm, searchIndex);
+  if (numberTerms.length === 0) return wordMatches;
+
+  const numberMatches = numberTerms.reduce(
+    (entries, { isFoundIn }) => entries.filter(isFoundIn),
+    searchIndex,
+  );
+  const matches = new Set(wordMatches.concat(numberMatches));
+  return searchIndex.filter((entry) => matches.has(entry));
+}
+
+/** Returns the claims that match `query`, in index order. A blank query matches every claim. */
+export function searchClaims(searchIndex, query) {
+  const entries = isBlankText(query) ? searchIndex : selectEntries(searchIndex, query);
   return entries.map(({ claim }) => claim);
 }

@@ -1,12 +1,14 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { getRelativeDate } from '../support/builders.js';
+import { getRelativeDate, NOW } from '../support/builders.js';
 import { launchApp } from '../support/launchApp.js';
 import {
   advanceTime,
   chooseOption,
+  expectNoText,
   expectText,
   fillFields,
   fireAndSettle,
+  getFieldText,
   runAndSettle,
   tapControls,
 } from '../support/user.js';
@@ -56,6 +58,112 @@ test('a row shows carrier, value, PRO, status, countdown and readiness', async (
   expect(screen.getAllByTestId('claim-row')[0]).toHaveTextContent(
     /Carrier A\$10\.00PRO 0482-771936Gathering5 days left.*1 missing/,
   );
+});
+
+test.each([
+  [
+    'a filed row shows its wait',
+    { status: 'filed', filedAt: '2026-12-07T18:00:00.000Z' },
+    /FiledFiled 34 days ago.*Complete$/,
+  ],
+  [
+    'an acknowledged row says that it has no filing date',
+    { status: 'acknowledged' },
+    /No filing date/,
+  ],
+  [
+    'a paid row shows the amount received',
+    { status: 'paid', amountReceivedMinor: 62_000 },
+    /PaidReceived \$620\.00$/,
+  ],
+  [
+    'a paid row shows 0 as an amount',
+    { status: 'paid', amountReceivedMinor: 0 },
+    /Received \$0\.00$/,
+  ],
+  ['a paid row says that it has no amount', { status: 'paid' }, /PaidAmount not recorded$/],
+  [
+    'a closed row has no warning and no countdown',
+    { status: 'denied', closedAt: NOW, missing: ['Photos taken'] },
+    /771936DeniedClosed Jan 10$/,
+  ],
+  [
+    'an archived row has no warning and no countdown',
+    { archived: true, dueDate: getRelativeDate(-3), missing: ['Photos taken'] },
+    /771936Draft\W*Archived$/,
+  ],
+])('%s', async (_title, fields, expected) => {
+  await launchList([fields]);
+  await fillFields({ Search: 'northline' });
+  expect(screen.getByTestId('claim-row')).toHaveTextContent(expected);
+});
+
+test('the list shows its count and estimated total', async () => {
+  await launchList();
+  await fillFields({ Search: 'pena' });
+  expectText('2 claims, 1 archived');
+  expectText('$100.00 estimated');
+});
+
+test('a row shows the hidden field that matches, with the match in bold', async () => {
+  await launchList([{ lines: [{ description: 'Water heater, 50 gal' }] }]);
+  await fillFields({ Search: 'heater' });
+  expectText('Line: Water heater, 50 gal');
+  expect(screen.getByText('heater')).toHaveStyle({ fontWeight: '700' });
+});
+
+test('a log entry is not searched', async () => {
+  const app = await launchApp({ claims: [{}] });
+  const { id: claimId } = await app.readClaim();
+  await app.repository.writeActivity([
+    { id: 'note-1', claimId, at: NOW, kind: 'note', detail: 'Spoke to Zelda' },
+  ]);
+  await app.restartApp();
+  await tapControls('Claims');
+  await fillFields({ Search: 'zelda' });
+  expectText('No matching claims');
+});
+
+describe('saving a new claim', () => {
+  async function saveClaim(carrier) {
+    await tapControls('New Claim');
+    await fillFields({ Carrier: carrier, 'PRO number': '55' });
+    await tapControls('Save Claim', 'Back');
+  }
+
+  test('clears a search that would hide it', async () => {
+    await launchList();
+    await fillFields({ Search: 'pena' });
+    await saveClaim('Carrier E');
+    expect(listRowLetters()).toContain('E');
+  });
+
+  test('clears a filter that would hide it', async () => {
+    await launchList();
+    await chooseOption('Status filter', 'paid');
+    await saveClaim('Carrier E');
+    expect(listRowLetters()).toContain('E');
+  });
+
+  test('keeps a search that finds it', async () => {
+    await launchList();
+    await fillFields({ Search: 'carrier' });
+    await saveClaim('Carrier E');
+    expect(getFieldText('Search')).toBe('carrier');
+  });
+});
+
+test('a filter with no results names the status and not the spelling', async () => {
+  await launchList();
+  await chooseOption('Status filter', 'denied');
+  expectText('No denied claims');
+  expectNoText(/spelling/);
+});
+
+test.each(['PRO #', 'PRO numb', 'B/L '])('the label %j asks for its number', async (query) => {
+  await launchList();
+  await fillFields({ Search: query });
+  expectText('Now type the number');
 });
 
 test('search narrows the list as it is typed, and includes archived claims', async () => {

@@ -3,17 +3,25 @@ import { listCarriers } from '../support/builders.js';
 import { launchApp } from '../support/launchApp.js';
 import { parseExport } from '../support/parseExport.js';
 import { readActivityDetails } from '../support/storage.js';
-import { expectText, fillFields, getControl, tapControls } from '../support/user.js';
+import {
+  chooseOption,
+  expectNoText,
+  expectText,
+  fillFields,
+  getControl,
+  tapControls,
+} from '../support/user.js';
 
 const CLAIMS = [
   { carrier: 'Northline', lines: [{}, {}] },
   { carrier: 'Ridgeway', lines: [], archived: true },
 ];
 
-async function launchExport({ claims = CLAIMS, query } = {}) {
+async function launchExport({ claims = CLAIMS, query, filterKey } = {}) {
   const app = await launchApp({ claims });
   await tapControls('Claims');
   if (query) await fillFields({ Search: query });
+  if (filterKey) await chooseOption('Status filter', filterKey);
   await tapControls('Export');
   return {
     ...app,
@@ -32,6 +40,35 @@ test.each([
   const app = await launchExport({ query: 'north' });
   await tapControls(scope, 'Export CSV');
   expect(app.listExportedCarriers()).toEqual(expected);
+});
+
+test.each([
+  ['a search', { query: 'north' }, 'Filtered claims'],
+  ['a status filter', { filterKey: 'draft' }, 'Filtered claims'],
+  ['neither', {}, 'All claims'],
+])(
+  'opened from a list with %s, it selects the matching scope',
+  async (_name, options, expected) => {
+    await launchExport(options);
+    expect(getControl(expected)).toBeChecked();
+  },
+);
+
+test('the Paid filter exports archived paid claims too', async () => {
+  const claims = [
+    { carrier: 'Northline', status: 'paid' },
+    { carrier: 'Ridgeway', status: 'paid', archived: true },
+    { carrier: 'Cedar' },
+  ];
+  const app = await launchExport({ claims, filterKey: 'paid' });
+  await tapControls('Export CSV');
+  expect(app.listExportedCarriers()).toEqual(['Northline', 'Ridgeway']);
+});
+
+test('no message claims a result, because the share sheet may have been cancelled', async () => {
+  await launchExport();
+  await tapControls('Export CSV');
+  expectNoText(/exported|saved|sent/i);
 });
 
 test('the line items file has one row per line', async () => {
@@ -80,6 +117,17 @@ test.each([
   expect(await app.readEveryActivity()).toEqual([[], []]);
 });
 
+test.each(['createFile', 'appendText', 'shareFile'])(
+  'the error of %s is logged',
+  async (functionName) => {
+    const app = await launchExport();
+    const error = new Error('ENOSPC');
+    app.exportFiles[functionName].mockRejectedValue(error);
+    await tapControls('Export CSV');
+    expect(app.logError).toHaveBeenCalledWith(error);
+  },
+);
+
 test('leaving while the file is being written cancels the export', async () => {
   const app = await launchExport();
   fireEvent.press(getControl('Export CSV'));
@@ -87,7 +135,7 @@ test('leaving while the file is being written cancels the export', async () => {
   expect(app.exportFiles.shareFile).not.toHaveBeenCalled();
 });
 
-test('a cancelled export appends no more rows, which could land in the next export', async () => {
+test('a cancelled export appends no more rows, which could be written to the next export', async () => {
   const app = await launchExport();
   fireEvent.press(getControl('Export CSV'));
   await tapControls('Back');

@@ -8,16 +8,18 @@ import TitledSection from '../../components/layout/TitledSection.js';
 import ListRow from '../../components/lists/ListRow.js';
 import RadioRow from '../../components/lists/RadioRow.js';
 import RowGroup from '../../components/lists/RowGroup.js';
-import { useAllClaims, useSettings, useStoreValue } from '../../context/StoreContext.js';
+import { useAllClaims, useStoreValue } from '../../context/StoreContext.js';
 import { useToday } from '../../context/TodayContext.js';
-import { FILTER_LABELS, hasListFilter } from '../../domain/claimList.js';
+import useNumberFormat from '../../context/useNumberFormat.js';
+import { FILTER_LABELS, hasListFilter, hasQuery } from '../../domain/claimList.js';
 import { CSV_FORMATS, getExportFileName } from '../../domain/export.js';
-import { formatCount } from '../../utils/quantity.js';
-import { joinText } from '../../utils/text.js';
+import { joinText, truncateText } from '../../utils/text.js';
 import useListedClaims from '../shared/claims/useListedClaims.js';
 import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
 import HistoryNotice from '../shared/notices/HistoryNotice.js';
 import useCsvExport from './useCsvExport.js';
+
+const MAX_SHOWN_QUERY_LENGTH = 40;
 
 const FORMAT_OPTIONS = {
   claims: { title: 'Claims', subtitle: 'One row for each claim' },
@@ -25,8 +27,9 @@ const FORMAT_OPTIONS = {
 };
 
 function describeFilter(listOptions) {
-  if (!hasListFilter(listOptions)) return 'listed on the Claims tab';
-  const query = listOptions.query.trim();
+  if (!hasListFilter(listOptions)) return 'listed, none archived';
+  const query =
+    hasQuery(listOptions) && truncateText(listOptions.query.trim(), MAX_SHOWN_QUERY_LENGTH);
   const filterLabel = listOptions.filterKey !== 'all' && FILTER_LABELS[listOptions.filterKey];
   return `matching ${joinText([query && `“${query}”`, filterLabel], ' and ')}`;
 }
@@ -55,14 +58,14 @@ function OptionGroup({ title, options, value, onChange }) {
   );
 }
 
-export default function ExportScreen() {
-  const [scope, setScope] = useState('all');
+export default function ExportScreen({ route }) {
+  const [scope, setScope] = useState(route.params?.scope ?? 'all');
   const [formatKey, setFormatKey] = useState('claims');
-  const { currency } = useSettings();
+  const { currency, formatCount, formatQuantity } = useNumberFormat();
   const today = useToday();
   const isHistoryLoaded = useStoreValue((state) => state.historyStatus === 'loaded');
   const listOptions = useStoreValue((state) => state.listOptions);
-  const { sortedClaims, listedClaims } = useListedClaims(useAllClaims(), listOptions);
+  const { sortedClaims, listedClaims, totals } = useListedClaims(useAllClaims(), listOptions);
   const { exportCsv, isExporting } = useCsvExport();
 
   const format = CSV_FORMATS[formatKey];
@@ -78,7 +81,13 @@ export default function ExportScreen() {
     },
     filtered: {
       title: 'Filtered claims',
-      subtitle: `${describeCount(listedClaims)} ${describeFilter(listOptions)}`,
+      subtitle: joinText(
+        [
+          `${describeCount(listedClaims)} ${describeFilter(listOptions)}`,
+          totals.archivedCount > 0 && `${formatQuantity(totals.archivedCount)} archived`,
+        ],
+        ', ',
+      ),
     },
   };
 
