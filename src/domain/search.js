@@ -1,6 +1,6 @@
 import { memoizeByIdentity } from '../utils/records.js';
 import { isBlankText } from '../utils/text.js';
-import { parseQuery } from './searchQuery.js';
+import { isNarrowerTerm, parseQuery } from './searchQuery.js';
 import { buildSearchText, listSearchFields } from './searchText.js';
 
 export const getSearchEntry = memoizeByIdentity((claim) => ({
@@ -14,12 +14,18 @@ export function buildSearchIndex(claims) {
 
 const lastFilterByEntries = new WeakMap();
 
-/** Remembers its last result for `entries`, so that a keystroke looks up only the word it changed. */
-function filterByTerm(entries, { id, isFoundIn }) {
-  if (lastFilterByEntries.get(entries)?.id !== id) {
-    lastFilterByEntries.set(entries, { id, matches: entries.filter(isFoundIn) });
-  }
-  return lastFilterByEntries.get(entries).matches;
+/**
+ * Remembers its last result for `entries`, so that a keystroke looks up only the word that it
+ * changed, and only in the claims that had the word so far.
+ */
+function filterByTerm(entries, term) {
+  const lastFilter = lastFilterByEntries.get(entries);
+  if (lastFilter?.term.id === term.id) return lastFilter.matches;
+
+  const isNarrower = lastFilter && isNarrowerTerm(term, lastFilter.term);
+  const matches = (isNarrower ? lastFilter.matches : entries).filter(term.isFoundIn);
+  lastFilterByEntries.set(entries, { term, matches });
+  return matches;
 }
 
 function selectEntries(searchIndex, query) {

@@ -112,6 +112,11 @@ export function parseQuery(query) {
   return { wordTerms, numberTerms: parseNumbers(text, wordTerms.length) };
 }
 
+/** Whether word `term` matches only what `previousTerm` does. "07" finds "7", which "0" does not. */
+export function isNarrowerTerm(term, previousTerm) {
+  return term.id.startsWith(previousTerm.id) && /[^0 ]/.test(previousTerm.id);
+}
+
 /** Whether `query` is a label, or one being typed such as "PRO numb", with no number after it. */
 export function isLabelOnly(query) {
   const parts = splitAtLabel(normalizeText(query));
