@@ -43,7 +43,7 @@ function countUnitsOfKind(lineItem, condition) {
 export function listPartnerLines(lineItem, condition, otherLineItems) {
   return otherLineItems.filter(
     (other) =>
-      !other.resolved && countUnitsOfKind(other, condition) > 0 && isSameProduct(lineItem, other),
+      !other.resolved && isSameProduct(lineItem, other) && countUnitsOfKind(other, condition) > 0,
   );
 }
 
@@ -63,5 +63,6 @@ export function findUncountedUnits(lineItem, lineItems) {
 /** Whether `lineItem` is short while another line of the product includes its own shortage too. */
 export function isShortageRepeated(lineItem, lineItems) {
   if (lineItem.condition !== 'short') return false;
-  return listPartnerLines(lineItem, 'short', lineItems).some((other) => other.includesShortage);
+  const combinedLines = lineItems.filter((other) => other.includesShortage);
+  return listPartnerLines(lineItem, 'short', combinedLines).length > 0;
 }

@@ -6,26 +6,32 @@ import { cleanNumericText } from './text.js';
 export const MAX_AMOUNT_MINOR = 1_000_000_000_00;
 
 const LABELED_NUMBER_PATTERN = /^([^\d.,٫]*)(.*[\d.,٫])?(.*)$/;
-// Parentheses are the accountant's minus sign.
-const MINUS_SIGN_PATTERN = /[-−–—()]/g;
+// "25,-" is 25.00, and not negative.
+const DASH_FRACTION_PATTERN = /(?<=\d[.,])[-–—]{1,2}(?![-–—\d])/;
+// Parentheses around the number are the accountant's minus sign.
+const LEADING_MINUS_PATTERN = /[-−–—(]/;
+const TRAILING_MINUS_PATTERN = /[-−–—]|^ ?\)/;
 const CURRENCY_LIKE_PATTERN = /\p{Currency_Symbol}|^[a-z]{3}$/iu;
 
 /** Splits `text` into its number and the labels before and after it; each may be empty. */
 function splitLabels(text) {
-  const [, prefix, numberText = '', suffix] = cleanNumericText(text).match(LABELED_NUMBER_PATTERN);
+  const cleanText = cleanNumericText(text).replace(DASH_FRACTION_PATTERN, '00');
+  const [, prefix, numberText = '', suffix] = cleanText.match(LABELED_NUMBER_PATTERN);
   return { prefix, numberText, suffix };
 }
 
 export function hasMinusSign(text) {
   const { prefix, suffix } = splitLabels(text);
-  return (prefix + suffix).search(MINUS_SIGN_PATTERN) !== -1;
+  return LEADING_MINUS_PATTERN.test(prefix) || TRAILING_MINUS_PATTERN.test(suffix);
 }
 
 /** Removes a minus sign before or after the number. One between digits stays, and does not parse. */
 export function removeMinusSign(text) {
   const { prefix, numberText, suffix } = splitLabels(text);
   return (
-    prefix.replace(MINUS_SIGN_PATTERN, '') + numberText + suffix.replace(MINUS_SIGN_PATTERN, '')
+    prefix.replace(LEADING_MINUS_PATTERN, '') +
+    numberText +
+    suffix.replace(TRAILING_MINUS_PATTERN, '')
   );
 }
 

@@ -206,7 +206,7 @@ describe('with an override', () => {
     await launchWithAdjustments([FREIGHT], OVERRIDE);
     await tapControls(/^Estimated value/);
     expectText(/^The lines, charges and credits come to \$1,726\.48/);
-    await tapControls('Use That Total');
+    await tapControls('Use Total');
     expectEstimate('$1,726.48');
   });
 });

@@ -54,6 +54,11 @@ describe('the question', () => {
     expectText(/^1 was shipped/);
   });
 
+  test('tells a refused delivery entered as Received 0 from a shortage', async () => {
+    await submitNewLine('rejected', ['48', '0', '0']);
+    expectText(/If you refused them, keep editing and tap All of them/);
+  });
+
   test('Keep Editing saves nothing and keeps the input', async () => {
     const app = await submitNewLine('damaged', QUANTITIES);
     await tapControls('Keep Editing');
@@ -176,7 +181,7 @@ describe('a pair from version 1.0', () => {
 
   test('becomes one line of 300.00 when Received is corrected to 80', async () => {
     const app = await submitReceived80();
-    await tapControls('Count Both, 5 damaged + 20 short; replaces that line, $300.00');
+    await tapControls('Count Both, 5 damaged + 20 short Replaces that line, $300.00');
     expectEstimate('$300.00');
     expect(await app.readLines()).toHaveLength(1);
   });
@@ -190,7 +195,7 @@ describe('a pair from version 1.0', () => {
 
   test('Only Damaged keeps the other line and marks the rest', async () => {
     await submitReceived80();
-    await tapControls('Only Damaged, 5 damaged; keeps that line, $180.00');
+    await tapControls('Only Damaged, 5 damaged Keeps that line, $180.00');
     expectText('10 short not counted');
   });
 });

@@ -1,5 +1,6 @@
 import { formatAmount, removeMinusSign } from '../../utils/money.js';
 import { normalizeText } from '../../utils/text.js';
+import { hasExcessCredit, hasOverride } from '../value.js';
 import { collectResults, parseMoneyField, parseTextField } from './fields.js';
 
 export const DIRECTION_LABELS = { add: 'Add to estimate', subtract: 'Subtract' };
@@ -27,6 +28,12 @@ export function buildAdjustmentValues({ label, amountMinor }, decimalSeparator) 
 export function deriveDirection({ label, direction, isDirectionCustom }) {
   if (isDirectionCustom) return direction;
   return CREDIT_LABEL_PATTERN.test(normalizeText(label)) ? 'subtract' : 'add';
+}
+
+/** Returns why the estimate of `claim` is not its lines plus its adjustments, or null. */
+export function findAmountWarning(claim) {
+  if (hasOverride(claim)) return 'The estimate is set by hand, so this amount does not change it.';
+  return hasExcessCredit(claim) ? 'Credits are more than the rest. The estimate stays at 0.' : null;
 }
 
 /** `direction` alone gives the sign, so a minus sign typed with Subtract does not negate it twice. */

@@ -4,6 +4,7 @@ import { isBlankText } from '../../utils/text.js';
 import { MAX_UNIT_VALUE_MINOR } from '../limits.js';
 import { isLineTotalOverLimit, QUANTITY_NAMES } from '../lineItems.js';
 import { RULE_MESSAGES } from '../ruleError.js';
+import { listPartnerLines } from '../uncountedUnits.js';
 import { countMissingUnits } from '../value.js';
 import {
   collectResults,
@@ -90,6 +91,14 @@ function validateQuantities({ condition, qtyShipped, qtyReceived, qtyRejected },
 /** Whether `includesShortage` has any effect on `line`. It is true while a quantity is unparsed. */
 export function canIncludeShortage(line) {
   return line.condition !== 'short' && countMissingUnits(line) !== 0;
+}
+
+/** A new line gets a question instead. Beside a partner, the switch would count units twice. */
+export function hasShortageSwitch(savedLine, otherLineItems) {
+  if (!savedLine || !canIncludeShortage(savedLine)) return false;
+  return (
+    savedLine.includesShortage || listPartnerLines(savedLine, 'short', otherLineItems).length === 0
+  );
 }
 
 export function validateLineForm(values, { decimalSeparator, currency, otherLineItems }) {

@@ -1,23 +1,22 @@
+import { useWatch } from 'react-hook-form';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import ScrollBody from '../../components/layout/ScrollBody.js';
 import { useActions, useInitialStoreValue } from '../../context/StoreContext.js';
 import useNumberFormat from '../../context/useNumberFormat.js';
-import { getAdjustmentKindLabel, removeAdjustment } from '../../domain/adjustments.js';
+import { getAdjustmentKindLabel } from '../../domain/adjustments.js';
 import {
   buildAdjustmentValues,
+  findAmountWarning,
   NEW_ADJUSTMENT_VALUES,
   validateAdjustmentForm,
 } from '../../domain/forms/adjustmentForm.js';
-import { hasOverride } from '../../domain/value.js';
 import { selectClaim } from '../../store/state.js';
-import { findRecord } from '../../utils/records.js';
+import { findRecord, removeRecord } from '../../utils/records.js';
 import useDeleteAdjustment from '../shared/claims/useDeleteAdjustment.js';
 import useEditor from '../shared/forms/useEditor.js';
 import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
 import AdjustmentFields from './AdjustmentFields.js';
 import EstimatePanel from './EstimatePanel.js';
-
-const OVERRIDE_HINT = 'The estimate is set by hand, so this amount does not change it.';
 
 /** Route parameters: `claimId`, and `adjustmentId` to edit a charge or a credit. */
 export default function AdjustmentEditorScreen({ route }) {
@@ -36,6 +35,11 @@ export default function AdjustmentEditorScreen({ route }) {
       : NEW_ADJUSTMENT_VALUES,
     validateValues,
   });
+
+  const typedResult = validateValues(useWatch({ control: form.control }));
+  const amountMinor = typedResult.errors.amountText ? 0 : typedResult.fields.amountMinor;
+  const otherAdjustments = removeRecord(claim.adjustments, adjustmentId);
+  const editedClaim = { ...claim, adjustments: [...otherAdjustments, { amountMinor }] };
 
   async function saveAndClose(fields) {
     if (savedAdjustment) await updateAdjustment(claimId, adjustmentId, fields);
@@ -60,13 +64,9 @@ export default function AdjustmentEditorScreen({ route }) {
         <AdjustmentFields
           form={form}
           isNew={!savedAdjustment}
-          amountHint={hasOverride(claim) ? OVERRIDE_HINT : undefined}
+          amountWarning={findAmountWarning(editedClaim)}
         />
-        <EstimatePanel
-          form={form}
-          validateValues={validateValues}
-          baseClaim={removeAdjustment(claim, adjustmentId)}
-        />
+        <EstimatePanel claim={editedClaim} amountMinor={amountMinor} />
         {savedAdjustment && (
           <ActionButton
             title={`Delete ${getAdjustmentKindLabel(savedAdjustment)}`}

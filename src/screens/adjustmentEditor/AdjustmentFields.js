@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import ChoiceChips from '../../components/fields/ChoiceChips.js';
+import FieldMessage from '../../components/fields/FieldMessage.js';
 import FormMoneyField from '../../components/fields/FormMoneyField.js';
 import FormTextField from '../../components/fields/FormTextField.js';
 import SegmentedControl from '../../components/fields/SegmentedControl.js';
@@ -12,7 +13,7 @@ import {
 } from '../../domain/forms/adjustmentForm.js';
 import { hasMinusSign, reformatAmountText, removeMinusSign } from '../../utils/money.js';
 
-export default function AdjustmentFields({ form, isNew, amountHint }) {
+export default function AdjustmentFields({ form, isNew, amountWarning }) {
   const { currency, decimalSeparator } = useNumberFormat();
   const [label, direction] = useWatch({ control: form.control, name: ['label', 'direction'] });
   const setFormValue = (name, value) => form.setValue(name, value, { shouldDirty: true });
@@ -60,12 +61,13 @@ export default function AdjustmentFields({ form, isNew, amountHint }) {
         name="amountText"
         label="Amount"
         isRequired
-        hint={amountHint}
         currency={currency}
         decimalSeparator={decimalSeparator}
         formatText={(text) => reformatAmountText(removeMinusSign(text), decimalSeparator, currency)}
         onTextEdited={(text) => hasMinusSign(text) && setCustomDirection('subtract')}
-      />
+      >
+        {amountWarning && <FieldMessage tone="warning" message={amountWarning} />}
+      </FormMoneyField>
     </SectionCard>
   );
 }

@@ -4,7 +4,7 @@ import useValidatedForm from '../../components/fields/useValidatedForm.js';
 import { useActions } from '../../context/StoreContext.js';
 import useNumberFormat from '../../context/useNumberFormat.js';
 import { buildOverrideValues, validateOverrideForm } from '../../domain/forms/overrideForm.js';
-import { calculateItemizedValue, hasOverride } from '../../domain/value.js';
+import { calculateItemizedValue, calculateNetTotal, hasOverride } from '../../domain/value.js';
 import { colors } from '../../theme/index.js';
 import FormSheet from '../shared/forms/FormSheet.js';
 
@@ -17,12 +17,12 @@ export default function OverrideSheet({ claim, onClose }) {
   });
 
   const hasAdjustments = claim.adjustments.length > 0;
-  const itemizedText = formatMoney(calculateItemizedValue(claim));
+  const totalText = formatMoney(calculateNetTotal(claim));
   const explanation = hasAdjustments
-    ? `The lines, charges and credits come to ${itemizedText}. An estimate set by hand replaces all of them.`
-    : `The lines add up to ${itemizedText}. You can set a different estimate by hand.`;
+    ? `The lines, charges and credits come to ${totalText}. An estimate set by hand replaces all of them.`
+    : `The lines add up to ${totalText}. You can set a different estimate by hand.`;
   const clearAction = {
-    title: hasAdjustments ? 'Use That Total' : 'Use Subtotal',
+    title: hasAdjustments ? 'Use Total' : 'Use Subtotal',
     variant: 'secondary',
     run: () => updateClaim(claim.id, { estimatedValueOverrideMinor: null }),
   };
@@ -40,7 +40,7 @@ export default function OverrideSheet({ claim, onClose }) {
         form={form}
         name="overrideText"
         label="Your estimate"
-        hint={`Leave it empty to use ${itemizedText}.`}
+        hint={`Leave it empty to use ${formatMoney(calculateItemizedValue(claim))}.`}
         currency={currency}
         decimalSeparator={decimalSeparator}
       />

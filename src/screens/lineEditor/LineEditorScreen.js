@@ -9,6 +9,7 @@ import useNumberFormat from '../../context/useNumberFormat.js';
 import {
   buildLineValues,
   buildNewLineValues,
+  hasShortageSwitch,
   validateLineForm,
 } from '../../domain/forms/lineItemForm.js';
 import { MAX_LINE_ITEM_COUNT } from '../../domain/limits.js';
@@ -20,8 +21,9 @@ import useEditor from '../shared/forms/useEditor.js';
 import useInitialFocus from '../shared/forms/useInitialFocus.js';
 import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
 import LineFields from './LineFields.js';
-import LineSwitches from './LineSwitches.js';
 import LineValuePanel from './LineValuePanel.js';
+import ResolvedCard from './ResolvedCard.js';
+import ShortageSwitch from './ShortageSwitch.js';
 import useIsCompactLayout from './useIsCompactLayout.js';
 import useSaveLine from './useSaveLine.js';
 
@@ -78,7 +80,7 @@ export default function LineEditorScreen({ route }) {
     closeEditor();
   }
 
-  // In a footer of two rows, it would leave no room for a field above the keyboard.
+  // Compact layouts scroll it: a footer of two rows leaves no room for a field above the keyboard.
   const addAnotherButton = (
     <ActionButton
       title="Save & Add Another"
@@ -103,18 +105,20 @@ export default function LineEditorScreen({ route }) {
       }
     >
       <ScrollBody>
-        <LineFields form={form} />
+        <LineFields
+          form={form}
+          shortageSwitch={
+            hasShortageSwitch(savedLine, otherLineItems) && (
+              <ShortageSwitch form={form} validateValues={validateValues} />
+            )
+          }
+        />
         <LineValuePanel
           form={form}
           validateValues={validateValues}
           otherLineItems={otherLineItems}
         />
-        <LineSwitches
-          form={form}
-          validateValues={validateValues}
-          savedLine={savedLine}
-          otherLineItems={otherLineItems}
-        />
+        <ResolvedCard form={form} validateValues={validateValues} />
         {isCompact && addAnotherButton}
         {savedLine && (
           <ActionButton

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import FormMoneyField from '../../components/fields/FormMoneyField.js';
 import FormSelectField from '../../components/fields/FormSelectField.js';
 import FormTextField, { IDENTIFIER_INPUT_PROPS } from '../../components/fields/FormTextField.js';
@@ -9,7 +8,8 @@ import { deriveReceivedText } from '../../domain/forms/lineItemForm.js';
 import { CONDITION_LABELS } from '../../domain/lineItems.js';
 import QuantityFields from './QuantityFields.js';
 
-function LineFields({ form }) {
+/** `shortageSwitch` is shown below the quantities. */
+export default function LineFields({ form, shortageSwitch }) {
   const { currency, decimalSeparator } = useNumberFormat();
 
   function updateReceived() {
@@ -40,6 +40,7 @@ function LineFields({ form }) {
       </SectionCard>
       <SectionCard>
         <QuantityFields form={form} onShippedEdited={updateReceived} />
+        {shortageSwitch}
         <FormMoneyField
           form={form}
           name="unitValueText"
@@ -51,5 +52,3 @@ function LineFields({ form }) {
     </>
   );
 }
-
-export default memo(LineFields);

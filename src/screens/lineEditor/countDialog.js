@@ -4,6 +4,8 @@ import { formatAmount } from '../../utils/money.js';
 import { joinText, truncateName } from '../../utils/text.js';
 import { describeCountedUnits, describeLine } from '../shared/claims/lineText.js';
 
+const REFUSAL_HINT = 'If you refused them, keep editing and tap All of them.';
+
 function describeQuestion(kind, line, { formatQuantity, decimalSeparator }) {
   const formatPhrase = (count, singularText, pluralText) =>
     `${formatQuantity(count)} ${count === 1 ? singularText : pluralText}`;
@@ -11,6 +13,7 @@ function describeQuestion(kind, line, { formatQuantity, decimalSeparator }) {
   const arrivedText = `${formatQuantity(line.qtyReceived)} arrived`;
   const deliveryText = `${formatPhrase(line.qtyShipped, 'was', 'were')} shipped and ${arrivedText}.`;
   const conditionLabel = CONDITION_LABELS[line.condition];
+  const isPossiblyRefused = line.condition === 'rejected' && line.qtyReceived === 0;
   const zeroTitle = `Save at ${formatAmount(0, decimalSeparator)}`;
 
   const textByKind = {
@@ -28,7 +31,7 @@ function describeQuestion(kind, line, { formatQuantity, decimalSeparator }) {
     },
     onlyMissing: {
       title: `${missingText} missing`,
-      message: `${deliveryText} Rejected is 0.`,
+      message: `${deliveryText} ${isPossiblyRefused ? REFUSAL_HINT : 'Rejected is 0.'}`,
       correctionTitle: 'Count as Short',
       asEnteredTitle: zeroTitle,
     },
@@ -65,11 +68,11 @@ export function buildCountDialog({ kind, partnerLines, choices }, { claim, line,
     const { isCorrection, fields, valueMinor } = choice;
     const unitsText =
       countAffectedUnits(fields) > 0 ? describeCountedUnits(fields, numberFormat) : 'No units';
-    const effectText = hasPartners && `${isCorrection ? 'replaces' : 'keeps'} ${partnerName}`;
+    const effectText = hasPartners && `${isCorrection ? 'Replaces' : 'Keeps'} ${partnerName}`;
     return {
       ...choice,
       title: isCorrection ? text.correctionTitle : text.asEnteredTitle,
-      detail: joinText([unitsText, effectText], '; '),
+      detail: joinText([unitsText, effectText], '\n'),
       valueText: numberFormat.formatMoney(valueMinor),
     };
   }
@@ -78,7 +81,7 @@ export function buildCountDialog({ kind, partnerLines, choices }, { claim, line,
   return {
     icon: 'layers-outline',
     title: text.title,
-    message: joinText([text.message, partnerText], ' '),
+    message: joinText([text.message, partnerText], '\n'),
     choices: choices.map(describeChoice),
   };
 }
