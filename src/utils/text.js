@@ -1,5 +1,5 @@
 const MAX_QUOTED_NAME_LENGTH = 32;
-const LETTER_REPLACEMENTS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ł: 'l', ı: 'i' };
+const LETTER_REPLACEMENTS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ł: 'l', ı: 'i', ς: 'σ' };
 const NON_ASCII_PATTERN = /[^ -~]/;
 // iOS truncates a bound SQL string at NUL. The rest are zero-width and change no letter or emoji.
 const CONTROL_CHARACTER_PATTERN =
@@ -45,19 +45,20 @@ export function cleanNumericText(text) {
     .trim();
 }
 
+/** Lowercases after the decomposition, which can produce capitals, as from "™". */
 function simplifyUnicode(text) {
   return removeInvisibleCharacters(text)
     .normalize('NFKD')
+    .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[ßæœøđłı]/g, (letter) => LETTER_REPLACEMENTS[letter])
+    .replace(/[ßæœøđłıς]/g, (letter) => LETTER_REPLACEMENTS[letter])
     .replace(/[‘’]/g, "'")
     .replace(/[‐-―−]/g, '-');
 }
 
 /** Returns a name's comparison key, without case, accents, invisible characters or extra spaces. */
 export function normalizeText(text) {
-  const lowerCaseText = text.toLowerCase();
-  const plainText = NON_ASCII_PATTERN.test(text) ? simplifyUnicode(lowerCaseText) : lowerCaseText;
+  const plainText = NON_ASCII_PATTERN.test(text) ? simplifyUnicode(text) : text.toLowerCase();
   return plainText.replace(/\s+/g, ' ').trim();
 }
 

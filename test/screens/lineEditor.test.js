@@ -1,4 +1,6 @@
+import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 import { launchClaimDetail } from '../support/launchApp.js';
 import { expectEstimate, launchNewLine } from '../support/lineChecks.js';
 import * as user from '../support/user.js';
@@ -17,6 +19,15 @@ test.each([
   await fillFields({ ...LINE_TEXT, Received: '9' });
   await tapControls('Save Line', /^Only /);
   expect(await app.readLines()).toMatchObject([{ condition }]);
+});
+
+test('a new line focuses Description only after the transition', async () => {
+  await launchNewLine();
+  expect(user.getFocusedLabel()).toBeUndefined();
+  await user.runAndSettle(() =>
+    screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props.onAppear(),
+  );
+  expect(user.getFocusedLabel()).toBe('Description');
 });
 
 describe('Received', () => {

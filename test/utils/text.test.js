@@ -21,6 +21,15 @@ test('a comparison key ignores joiners', () => {
   expect(normalizeText('Til\u200de')).toBe('tile');
 });
 
+test.each([
+  ['Acme™', 'acmetm'],
+  ['№ 5', 'no 5'],
+  ['ØST İz', 'ost iz'],
+  ['ΟΔΟΣ', 'οδοσ'],
+])('the comparison key of %s is "%s"', (text, expected) => {
+  expect(normalizeText(text)).toBe(expected);
+});
+
 describe('truncateText', () => {
   test('keeps text of exactly maxLength', () => {
     expect(truncateText('Pallet', 6)).toBe('Pallet');
