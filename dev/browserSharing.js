@@ -1,6 +1,6 @@
 // Stand-ins for the share sheet and the cache directory: sharing downloads the real file.
 
-function downloadFile(file) {
+export function downloadFile(file) {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(file);
   link.download = file.name;

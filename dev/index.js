@@ -3,35 +3,37 @@
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import App from '../App.js';
+import { createDatabaseFiles } from '../src/database/databaseFiles.js';
 import { createSqliteRepository } from '../src/database/sqliteRepository.js';
 import { copyText } from '../src/device/clipboard.js';
-import { openDatabase } from '../src/device/database.js';
+import { hashText } from '../src/device/hashText.js';
 import { getDecimalSeparator } from '../src/device/locale.js';
 import { logError } from '../src/device/logError.js';
 import { onboardingFlag } from '../src/device/onboardingFlag.js';
+import { createBrowserBackupFiles } from './browserBackupFiles.js';
+import { createBrowserDatabaseDirectory } from './browserDatabaseDirectory.js';
 import BrowserDateDialog from './BrowserDateDialog.js';
 import { exportFiles, shareText } from './browserSharing.js';
 import { emulateFontScale } from './emulateFontScale.js';
 import { injectFaults } from './injectFaults.js';
-import { openSampleDatabase } from './samples/openSampleDatabase.js';
+import { describeSample } from './samples/describeSample.js';
 
 const parameters = new URLSearchParams(window.location.search);
-const isSample = parameters.has('sample');
+const sample = parameters.has('sample') ? describeSample(parameters) : null;
+const databaseFiles = createDatabaseFiles(createBrowserDatabaseDirectory(sample));
 
 if (parameters.has('fontScale')) emulateFontScale(Number(parameters.get('fontScale')));
 
 const dependencies = injectFaults(parameters, {
-  repository: createSqliteRepository(
-    isSample
-      ? () =>
-          openSampleDatabase(parameters.get('sample') || 'typical', Number(parameters.get('seed')))
-      : openDatabase,
-  ),
+  repository: createSqliteRepository(databaseFiles.openLiveDatabase),
+  databaseFiles,
+  backupFiles: createBrowserBackupFiles(sample?.name ?? 'own'),
+  hashText,
   generateId: randomUUID,
   getCurrentTime: () => new Date(),
   decimalSeparator: getDecimalSeparator(),
   logError,
-  onboardingFlag: isSample ? { isSet: async () => true } : onboardingFlag,
+  onboardingFlag: sample ? { isSet: async () => true } : onboardingFlag,
   copyText,
   shareText,
   exportFiles,

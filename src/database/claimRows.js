@@ -1,45 +1,63 @@
 // Maps between a claim, with its nested arrays, and the rows of four tables.
 import { diffRecords } from '../utils/records.js';
+import { StorageError } from '../utils/storageError.js';
 import {
   ADJUSTMENTS,
   CHILD_TABLES,
   CLAIMS,
   EVIDENCE_ITEMS,
+  JSON_VALUES_SQL,
   LINE_ITEMS,
   writeRows,
 } from './tables.js';
 
-/** `selection` is the SQL that follows `FROM claims`, and `parameters` are its bound values. */
-export async function readClaimRows(database, selection, parameters) {
-  const readChildRows = (table) =>
-    database.getAllAsync(
-      `${table.selectSql} WHERE claim_id IN (SELECT id FROM claims ${selection})
-       ORDER BY claim_id, sort_order`,
-      parameters,
-    );
+// Any other stored integer becomes undefined, which the domain's validation rejects.
+const BOOLEAN_BY_INTEGER = [false, true];
 
-  const claims = await database.getAllAsync(`${CLAIMS.selectSql} ${selection}`, parameters);
+/** `idSql` is a SELECT of claim ids, and `parameters` are its bound values. */
+export async function readClaimRows(database, idSql, parameters) {
+  const claims = await database.getAllAsync(
+    `${CLAIMS.selectSql} WHERE id IN (${idSql}) ORDER BY id`,
+    parameters,
+  );
   const claimById = new Map();
   for (const claim of claims) {
-    claim.archived = claim.archived === 1;
+    claim.archived = BOOLEAN_BY_INTEGER[claim.archived];
     claim.lineItems = [];
     claim.evidenceItems = [];
     claim.adjustments = [];
     claimById.set(claim.id, claim);
   }
+
+  function getClaim({ claimId }) {
+    const claim = claimById.get(claimId);
+    if (!claim) throw new StorageError(`Claim ${claimId} has no row`, { code: 'corrupt' });
+    return claim;
+  }
+
+  const readChildRows = (table) =>
+    database.getAllAsync(
+      `${table.selectSql} WHERE claim_id IN (${idSql}) ORDER BY claim_id, sort_order`,
+      parameters,
+    );
+
   for (const lineItem of await readChildRows(LINE_ITEMS)) {
-    lineItem.resolved = lineItem.resolved === 1;
-    lineItem.includesShortage = lineItem.includesShortage === 1;
-    claimById.get(lineItem.claimId).lineItems.push(lineItem);
+    lineItem.resolved = BOOLEAN_BY_INTEGER[lineItem.resolved];
+    lineItem.includesShortage = BOOLEAN_BY_INTEGER[lineItem.includesShortage];
+    getClaim(lineItem).lineItems.push(lineItem);
   }
   for (const evidenceItem of await readChildRows(EVIDENCE_ITEMS)) {
-    evidenceItem.required = evidenceItem.required === 1;
-    claimById.get(evidenceItem.claimId).evidenceItems.push(evidenceItem);
+    evidenceItem.required = BOOLEAN_BY_INTEGER[evidenceItem.required];
+    getClaim(evidenceItem).evidenceItems.push(evidenceItem);
   }
   for (const adjustment of await readChildRows(ADJUSTMENTS)) {
-    claimById.get(adjustment.claimId).adjustments.push(adjustment);
+    getClaim(adjustment).adjustments.push(adjustment);
   }
   return claims;
+}
+
+export function readClaimRowsById(database, claimIds) {
+  return readClaimRows(database, JSON_VALUES_SQL, [JSON.stringify(claimIds)]);
 }
 
 async function writeChildRows(database, table, previousRecords, records) {

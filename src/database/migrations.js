@@ -96,5 +96,13 @@ export const MIGRATIONS = [
       sort_order INTEGER NOT NULL,
       PRIMARY KEY (claim_id, id)
     ) STRICT, WITHOUT ROWID`,
+    `CREATE INDEX claims_denied_with_next_action ON claims (archived, status, id)
+     WHERE status = 'denied' AND (next_action > '' OR next_action_date > '') IS TRUE`,
+    `CREATE TABLE backup_state (
+      id INTEGER PRIMARY KEY CHECK (id = 1),
+      last_backup_at TEXT,
+      first_change_at TEXT,
+      reminder_dismissed_at TEXT
+    ) STRICT`,
   ],
 ];

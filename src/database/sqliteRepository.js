@@ -1,153 +1,146 @@
 import { createSerialQueue } from '../utils/async.js';
-import { readClaimRows, writeClaimRows } from './claimRows.js';
-import { openConnection, prepareDatabase, runTransaction } from './connection.js';
+import { StorageError } from '../utils/storageError.js';
+import { deleteActivityRow, readActivityRows, writeActivityRows } from './activityRows.js';
+import * as claimQueries from './claimQueries.js';
+import { readClaimRowsById, writeClaimRows } from './claimRows.js';
 import {
-  ACTIVITY_ENTRIES,
-  buildPlaceholders,
-  UNSAVED_CLAIM,
-  SETTINGS,
-  writeRows,
-} from './tables.js';
+  openConnection,
+  prepareDatabase,
+  readFormatVersion,
+  runTransaction,
+} from './connection.js';
+import { salvageTables } from './salvage.js';
+import { BACKUP_STATE, readSingleRow, SETTINGS, UNSAVED_CLAIM, writeSingleRow } from './tables.js';
+import { exportTables, importTables, recreateTables } from './tableTransfer.js';
 
-const SINGLE_ROW_ID = 1;
 const DELETE_UNSAVED_CLAIM_SQL = 'DELETE FROM claim_draft';
 
-const ACTIVITY_ORDER_SQL = 'ORDER BY at DESC, sequence DESC';
-
-/** Restates `isActive` of the domain, so that start-up reads no other claim. */
-function buildActiveCondition(activeStatuses) {
-  const hasNextAction = '(next_action IS NOT NULL OR next_action_date IS NOT NULL)';
-  return `(archived = 0 AND (status IN ${buildPlaceholders(activeStatuses.length)}
-    OR (status = 'denied' AND ${hasNextAction})))`;
+function parseUnsavedClaim({ valuesJson }) {
+  try {
+    return JSON.parse(valuesJson);
+  } catch (cause) {
+    throw new StorageError('claim_draft.values_json is not JSON', { code: 'corrupt', cause });
+  }
 }
 
 /**
- * Stores records. `openDatabase` resolves to an expo-sqlite connection and
- * is called on first use. Every read and write shares one queue, because statements of overlapping
- * transactions would otherwise interleave on the single connection.
+ * Stores records. `openDatabase` resolves to an expo-sqlite connection and is called on first use.
+ * Every read and write shares one queue, because statements of overlapping transactions would
+ * otherwise interleave on the single connection.
+ *
+ * A write that takes an optional `backupState` stores it in the same transaction.
  */
 export function createSqliteRepository(openDatabase) {
   const enqueueTask = createSerialQueue();
   let database = null;
   let isPrepared = false;
 
-  function runQuery(task) {
+  /** Runs `task` on the file as it is, without migrating it. */
+  function runUnprepared(task) {
     return enqueueTask(async () => {
       database ??= await openConnection(openDatabase);
+      return task();
+    });
+  }
+
+  function runQuery(task) {
+    return runUnprepared(async () => {
       if (!isPrepared) await prepareDatabase(database);
       isPrepared = true;
       return task();
     });
   }
 
-  const runWrite = (task) => runQuery(() => runTransaction(database, task));
+  function runWrite(task, backupState) {
+    return runQuery(() =>
+      runTransaction(database, async () => {
+        await task();
+        if (backupState) await writeSingleRow(database, BACKUP_STATE, backupState);
+      }),
+    );
+  }
+
+  /** Turns `query(database, ...args)` into a queued method `(...args)`. */
+  function bindQuery(query) {
+    return (...args) => runQuery(() => query(database, ...args));
+  }
 
   return {
-    /** Reads the unarchived claims that have one of `activeStatuses`, or are denied and followed up. */
-    readActiveClaims: (activeStatuses) =>
-      runQuery(() =>
-        readClaimRows(database, `WHERE ${buildActiveCondition(activeStatuses)}`, activeStatuses),
-      ),
-
-    /** Reads up to `limit` of all other claims, in id order, starting after `afterId`. */
-    readHistoryClaims: (activeStatuses, { afterId, limit }) =>
-      runQuery(() =>
-        readClaimRows(
-          database,
-          `WHERE id > ? AND NOT ${buildActiveCondition(activeStatuses)} ORDER BY id LIMIT ?`,
-          [afterId, ...activeStatuses, limit],
-        ),
-      ),
-
-    hasHistoryClaims: (activeStatuses) =>
-      runQuery(async () => {
-        const sql = `SELECT 1 FROM claims WHERE NOT ${buildActiveCondition(activeStatuses)} LIMIT 1`;
-        return (await database.getFirstAsync(sql, activeStatuses)) !== null;
-      }),
+    readActiveClaims: bindQuery(claimQueries.readActiveClaims),
+    readHistoryClaims: bindQuery(claimQueries.readHistoryClaims),
+    hasHistoryClaims: bindQuery(claimQueries.hasHistoryClaims),
+    readClaimIds: bindQuery(claimQueries.readClaimIds),
+    readClaims: bindQuery(readClaimRowsById),
+    readClaimVersions: bindQuery(claimQueries.readClaimVersions),
+    countClaims: bindQuery(claimQueries.countClaims),
 
     /**
      * `previousClaim` is the stored version, or null for a new claim. The entry `removedEntryId` is
      * deleted before `activityEntries` are written.
      */
-    writeClaim: ({
-      previousClaim,
-      claim,
-      activityEntries,
-      removedEntryId,
-      shouldDeleteUnsavedClaim,
-    }) =>
-      runWrite(async () => {
+    writeClaim(change, backupState) {
+      const { previousClaim, claim, activityEntries, removedEntryId } = change;
+      return runWrite(async () => {
         await writeClaimRows(database, previousClaim, claim);
-        if (removedEntryId) {
-          const sql = 'DELETE FROM activity_entries WHERE claim_id = ? AND id = ?';
-          await database.runAsync(sql, [claim.id, removedEntryId]);
-        }
-        await writeRows(database, ACTIVITY_ENTRIES, activityEntries);
-        if (shouldDeleteUnsavedClaim) await database.runAsync(DELETE_UNSAVED_CLAIM_SQL);
-      }),
+        if (removedEntryId) await deleteActivityRow(database, claim.id, removedEntryId);
+        await writeActivityRows(database, activityEntries);
+        if (change.shouldDeleteUnsavedClaim) await database.runAsync(DELETE_UNSAVED_CLAIM_SQL);
+      }, backupState);
+    },
 
-    deleteClaim: (claimId) =>
-      runWrite(() => database.runAsync('DELETE FROM claims WHERE id = ?', [claimId])),
+    deleteClaim: (claimId, backupState) =>
+      runWrite(() => database.runAsync('DELETE FROM claims WHERE id = ?', [claimId]), backupState),
 
-    /** Newest entry first. */
-    readActivity: (claimId) =>
-      runQuery(() =>
-        database.getAllAsync(
-          `${ACTIVITY_ENTRIES.selectSql} WHERE claim_id = ? ${ACTIVITY_ORDER_SQL}`,
-          [claimId],
-        ),
-      ),
-
-    /** Each entry replaces its claim's newest entry if that one is of `replacedKind`. */
+    readActivity: (claimId) => runQuery(() => readActivityRows(database, [claimId])),
+    readActivityOfClaims: bindQuery(readActivityRows),
     writeActivity: (activityEntries, replacedKind) =>
-      runWrite(async () => {
-        if (replacedKind) {
-          await database.runAsync(
-            `DELETE FROM activity_entries WHERE kind = ? AND sequence IN (
-               SELECT (SELECT sequence FROM activity_entries WHERE claim_id = claim_ids.value
-                       ${ACTIVITY_ORDER_SQL} LIMIT 1)
-               FROM json_each(?) AS claim_ids)`,
-            [replacedKind, JSON.stringify(activityEntries.map(({ claimId }) => claimId))],
-          );
-        }
-        await writeRows(database, ACTIVITY_ENTRIES, activityEntries);
-      }),
+      runWrite(() => writeActivityRows(database, activityEntries, replacedKind)),
+    deleteActivityEntry: ({ claimId, id }) =>
+      runWrite(() => deleteActivityRow(database, claimId, id)),
 
-    /** Resolves to null until settings have been written. */
-    readSettings: () =>
-      runQuery(async () => {
-        const settings = await database.getFirstAsync(SETTINGS.selectSql);
-        if (settings) delete settings.id;
-        return settings;
-      }),
+    /** Resolves to null until settings have been written, as does `readBackupState`. */
+    readSettings: () => runQuery(() => readSingleRow(database, SETTINGS)),
+    writeSettings: (settings, backupState) =>
+      runWrite(() => writeSingleRow(database, SETTINGS, settings), backupState),
 
-    writeSettings: (settings) =>
-      runWrite(() => writeRows(database, SETTINGS, [{ ...settings, id: SINGLE_ROW_ID }])),
+    readBackupState: () => runQuery(() => readSingleRow(database, BACKUP_STATE)),
+    writeBackupState: (backupState) =>
+      runWrite(() => writeSingleRow(database, BACKUP_STATE, backupState)),
 
     readUnsavedClaim: () =>
       runQuery(async () => {
-        const row = await database.getFirstAsync(UNSAVED_CLAIM.selectSql);
-        return row && JSON.parse(row.valuesJson);
+        const row = await readSingleRow(database, UNSAVED_CLAIM);
+        return row && parseUnsavedClaim(row);
       }),
 
     /** Null deletes the unsaved claim. */
     writeUnsavedClaim: (values) =>
       runWrite(() =>
         values
-          ? writeRows(database, UNSAVED_CLAIM, [
-              { id: SINGLE_ROW_ID, valuesJson: JSON.stringify(values) },
-            ])
+          ? writeSingleRow(database, UNSAVED_CLAIM, { valuesJson: JSON.stringify(values) })
           : database.runAsync(DELETE_UNSAVED_CLAIM_SQL),
       ),
 
-    async deleteAllData() {
-      await runWrite(async () => {
-        await database.runAsync('DELETE FROM claims');
-        await database.runAsync('DELETE FROM settings');
-        await database.runAsync(DELETE_UNSAVED_CLAIM_SQL);
-      });
-      // The deletion is committed even if VACUUM fails: secure_delete has already zeroed the content.
-      await runQuery(() => database.execAsync('VACUUM')).catch(() => {});
-    },
+    /** Holds the queue until it ends, so the chunks are one consistent snapshot. */
+    exportTables: bindQuery(exportTables),
+    importTables: (source, backupState) =>
+      runWrite(() => importTables(database, source), backupState),
+
+    readFormatVersion: () => runUnprepared(() => readFormatVersion(database)),
+    salvageTables: (handlers) => runUnprepared(() => salvageTables(database, handlers)),
+
+    deleteAllData: () => runWrite(() => recreateTables(database)),
+
+    /** Returns the free pages to the file system. */
+    vacuumDatabase: () => runQuery(() => database.execAsync('VACUUM')),
+
+    /** Runs `changeFile` while the connection is closed. The next query opens the file anew. */
+    closeDatabase: (changeFile) =>
+      enqueueTask(async () => {
+        await database?.closeAsync();
+        database = null;
+        isPrepared = false;
+        await changeFile?.();
+      }),
   };
 }

@@ -2,6 +2,9 @@ import { splitIntoChunks } from '../utils/records.js';
 
 const ROWS_PER_INSERT = 100;
 
+/** Selects the elements of one bound JSON array. */
+export const JSON_VALUES_SQL = 'SELECT value FROM json_each(?)';
+
 function convertToSnakeCase(fieldName) {
   return fieldName.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
@@ -125,6 +128,13 @@ export const UNSAVED_CLAIM = defineTable({
   fieldNames: ['id', 'valuesJson'],
 });
 
+/** Describes this phone and not its records, so no backup includes it. */
+export const BACKUP_STATE = defineTable({
+  name: 'backup_state',
+  conflictKey: ['id'],
+  fieldNames: ['id', 'lastBackupAt', 'firstChangeAt', 'reminderDismissedAt'],
+});
+
 export function buildPlaceholders(count) {
   return `(${Array(count).fill('?').join(', ')})`;
 }
@@ -137,4 +147,15 @@ export async function writeRows(database, table, records) {
       chunk.flatMap((record) => table.fieldNames.map((fieldName) => record[fieldName])),
     );
   }
+}
+
+/** Reads a table that holds at most one row. Resolves to its fields without `id`, or to null. */
+export async function readSingleRow(database, table) {
+  const row = await database.getFirstAsync(table.selectSql);
+  if (row) delete row.id;
+  return row;
+}
+
+export function writeSingleRow(database, table, fields) {
+  return writeRows(database, table, [{ ...fields, id: 1 }]);
 }

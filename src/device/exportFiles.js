@@ -1,5 +1,7 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { wrapDriverFunctions } from '../utils/storageError.js';
+import { appendText } from './fileAccess.js';
 
 function getExportDirectory() {
   return new Directory(Paths.cache, 'exports');
@@ -23,21 +25,8 @@ async function createFile(fileName) {
   return file.uri;
 }
 
-/**
- * Writes bytes, so that no native string conversion can drop the byte order mark. It uses a handle
- * because on iOS the `append` option of `write` raises an Objective-C exception on a full disk.
- */
-async function appendText(uri, text) {
-  const handle = new File(uri).open(FileMode.Append);
-  try {
-    await handle.writeBytes(new TextEncoder().encode(text));
-  } finally {
-    handle.close();
-  }
-}
-
 function shareFile(uri) {
   return shareAsync(uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
 }
 
-export const exportFiles = { createFile, appendText, shareFile, removeFiles };
+export const exportFiles = wrapDriverFunctions({ createFile, appendText, shareFile, removeFiles });

@@ -1,59 +1,75 @@
 import { prepareClaimCaches } from '../domain/claimCaches.js';
-import { DEFAULT_SETTINGS } from '../domain/settings.js';
-import { ACTIVE_STATUSES } from '../domain/status.js';
+import { ACTIVE_STATUSES, isActive } from '../domain/status.js';
 import { yieldToEventLoop } from '../utils/async.js';
-import { findRecord } from '../utils/records.js';
+import { splitIntoChunks } from '../utils/records.js';
+import { catchCorruption } from '../utils/storageError.js';
+import { assertValidClaim, assertValidEntry, readStartupData } from './validatedReads.js';
 
 export const HISTORY_BATCH_SIZE = 100;
+// Shortens the batches of claims that have many lines, so that no batch is a long task.
+const HISTORY_BATCH_ROW_COUNT = 1500;
 
-export function createLoadActions({ store, repository, enqueueAction, logError }) {
+export function createLoadActions({ store, repository, enqueueAction, logError, reportDamage }) {
   let historyLoad = null;
 
-  async function readStartupData() {
-    const activeClaims = await repository.readActiveClaims(ACTIVE_STATUSES);
-    const hasHistory = await repository.hasHistoryClaims(ACTIVE_STATUSES);
+  async function readBatch(afterId) {
+    const claims = await repository.readHistoryClaims(ACTIVE_STATUSES, {
+      afterId,
+      limit: HISTORY_BATCH_SIZE,
+      maxRowCount: HISTORY_BATCH_ROW_COUNT,
+    });
+    return { claims: claims.map(assertValidClaim), lastId: claims[claims.length - 1]?.id };
+  }
+
+  /** Reads claim by claim, and leaves out those that are unreadable or invalid. */
+  async function readDamagedBatch(afterId) {
+    const idPromise = repository.readClaimIds({ afterId, limit: HISTORY_BATCH_SIZE });
+    const claimIds = await catchCorruption(idPromise, [], logError);
+    const claims = [];
+    for (const id of claimIds) {
+      const promise = repository.readClaims([id]).then((found) => found.map(assertValidClaim));
+      claims.push(...(await catchCorruption(promise, [], logError)));
+    }
     return {
-      activeClaims,
-      historyClaims: [],
-      historyStatus: hasHistory ? 'loading' : 'loaded',
-      settings: (await repository.readSettings()) ?? DEFAULT_SETTINGS,
-      unsavedClaim: await repository.readUnsavedClaim(),
+      claims: claims.filter((claim) => !isActive(claim)),
+      lastId: claimIds[claimIds.length - 1],
     };
   }
 
-  /** Appends the next batch to `loadedClaims`; returns its last id, or null when finished. */
-  async function readHistoryBatch(afterId, loadedClaims) {
-    // Delete all data marks the history as loaded, which cancels the load.
-    if (store.getState().historyStatus !== 'loading') return null;
-
-    const batch = await repository.readHistoryClaims(ACTIVE_STATUSES, {
-      afterId,
-      limit: HISTORY_BATCH_SIZE,
-    });
+  /** Adds the next batch to `load`, and resolves to whether another one follows. */
+  async function advanceLoad(load) {
+    let batch = await catchCorruption(readBatch(load.afterId), null, reportDamage);
+    if (!batch) {
+      load.status = 'failed';
+      batch = await readDamagedBatch(load.afterId);
+    }
     // A claim closed since start-up is already in the state, where later edits will reach it.
     const { historyClaims } = store.getState();
-    const newClaims = batch.filter(({ id }) => !findRecord(historyClaims, id));
+    const knownIds = new Set(historyClaims.map(({ id }) => id));
+    const newClaims = batch.claims.filter(({ id }) => !knownIds.has(id));
     // Filling the per-claim caches here spreads their cost over the batches.
     prepareClaimCaches(newClaims);
-    loadedClaims.push(...newClaims);
+    load.claims.push(...newClaims);
+    load.afterId = batch.lastId;
+    if (batch.lastId !== undefined) return true;
 
-    if (batch.length === HISTORY_BATCH_SIZE) return batch[batch.length - 1].id;
-    store.setState({ historyClaims: historyClaims.concat(loadedClaims), historyStatus: 'loaded' });
-    return null;
+    store.setState({ historyClaims: historyClaims.concat(load.claims), historyStatus: load.status });
+    return false;
   }
 
-  async function readHistory() {
-    const loadedClaims = [];
-    let afterId = '';
-    while (afterId !== null) {
+  async function readHistory(databaseRevision) {
+    const load = { afterId: '', claims: [], status: 'loaded' };
+    let hasNextBatch = true;
+    while (hasNextBatch) {
       await yieldToEventLoop();
-      afterId = await enqueueAction(async () => {
+      hasNextBatch = await enqueueAction(async () => {
+        if (store.getState().databaseRevision !== databaseRevision) return false;
         try {
-          return await readHistoryBatch(afterId, loadedClaims);
+          return await advanceLoad(load);
         } catch (error) {
           logError(error);
           store.setState({ historyStatus: 'failed' });
-          return null;
+          return false;
         }
       });
     }
@@ -62,28 +78,54 @@ export function createLoadActions({ store, repository, enqueueAction, logError }
   return {
     /** Reads what the Board needs. A failure is reported through `startupStatus`. */
     loadStartupData() {
-      store.setState({ startupStatus: 'loading' });
+      historyLoad = null;
+      store.setState({ startupStatus: 'loading', isDamaged: false });
       return enqueueAction(async () => {
         try {
-          store.setState({ ...(await readStartupData()), startupStatus: 'loaded' });
+          const startupData = await readStartupData(repository, logError);
+          store.setState({ ...startupData, startupStatus: 'loaded' });
         } catch (error) {
           logError(error);
-          store.setState({ startupStatus: 'failed', startupErrorCode: error.code ?? null });
+          store.setState({
+            startupStatus: 'failed',
+            startupErrorCode: error.code ?? null,
+            isDamaged: error.code === 'corrupt',
+          });
         }
       });
     },
 
     /**
      * Reads the closed and archived claims in batches, between which writes proceed, and adds them
-     * to the state together. A failure is reported through `historyStatus`.
+     * to the state together. A failure is reported through `historyStatus`; if its cause is damage,
+     * the readable claims are added all the same.
      */
     async loadHistory() {
-      if (store.getState().historyStatus === 'loaded') return;
-      store.setState({ historyStatus: 'loading' });
-      historyLoad ??= readHistory().finally(() => {
-        historyLoad = null;
-      });
-      await historyLoad;
+      const { historyStatus, databaseRevision } = store.getState();
+      if (historyStatus === 'loaded') return;
+      if (historyStatus === 'failed' || historyLoad?.databaseRevision !== databaseRevision) {
+        store.setState({ historyStatus: 'loading' });
+        historyLoad = { databaseRevision, promise: readHistory(databaseRevision) };
+      }
+      await historyLoad.promise;
+    },
+
+    /** Fills the active claims' caches over many short tasks, ahead of the first search or sort. */
+    async prepareActiveClaims() {
+      for (const claims of splitIntoChunks(store.getState().activeClaims, HISTORY_BATCH_SIZE)) {
+        await yieldToEventLoop();
+        prepareClaimCaches(claims);
+      }
+    },
+
+    /** Newest entry first. */
+    async readActivity(claimId) {
+      try {
+        return (await repository.readActivity(claimId)).map(assertValidEntry);
+      } catch (error) {
+        if (error.code === 'corrupt') store.setState({ isDamaged: true });
+        throw error;
+      }
     },
   };
 }

@@ -1,5 +1,6 @@
 // Claims are held in two arrays, so that the cost of editing an active claim and of recomputing
 // the Board does not grow with the history.
+import { EMPTY_BACKUP_STATE } from '../domain/backupReminder.js';
 import { DEFAULT_LIST_OPTIONS } from '../domain/claimList.js';
 import { DEFAULT_SETTINGS } from '../domain/settings.js';
 import { isActive } from '../domain/status.js';
@@ -14,10 +15,27 @@ export const EMPTY_STATE = {
   historyClaims: [],
   settings: DEFAULT_SETTINGS,
   unsavedClaim: null,
+  backupState: EMPTY_BACKUP_STATE,
+  // Whether a corrupt page or an invalid record has been met in the open database.
+  isDamaged: false,
   listOptions: DEFAULT_LIST_OPTIONS,
   // Incremented by each write of activity entries, which are read on demand.
   activityRevision: 0,
 };
+
+export const INITIAL_STATE = {
+  ...EMPTY_STATE,
+  startupStatus: 'loading',
+  // Incremented each time that all records are replaced, which ends whatever shows or loads them.
+  databaseRevision: 0,
+  // Incremented by each request to show the recovery screen.
+  recoveryRequestCount: 0,
+};
+
+/** Returns the state patch that replaces all records with `startupData`, or with none. */
+export function buildReplacementPatch(state, startupData) {
+  return { ...EMPTY_STATE, ...startupData, databaseRevision: state.databaseRevision + 1 };
+}
 
 export function selectClaim(state, claimId) {
   return findRecord(state.activeClaims, claimId) ?? findRecord(state.historyClaims, claimId);

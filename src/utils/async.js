@@ -3,7 +3,8 @@ export function createSerialQueue() {
   let lastTask = Promise.resolve();
   return function enqueueTask(task) {
     const result = lastTask.then(task);
-    lastTask = result.catch(() => {});
+    // The caller receives any rejection through `result`.
+    lastTask = Promise.allSettled([result]);
     return result;
   };
 }

@@ -13,6 +13,7 @@ function createEmptyTables() {
     activityEntries: [],
     settings: null,
     unsavedClaim: null,
+    backupState: null,
   };
 }
 
@@ -31,12 +32,9 @@ export function createFakeRepository() {
       .reverse()
       .sort((left, right) => compareText(right.at, left.at));
 
-  function selectClaims(activeStatuses, isActive) {
-    const hasActiveStatus = ({ status, nextAction, nextActionDate }) =>
-      activeStatuses.includes(status) ||
-      (status === 'denied' && Boolean(nextAction || nextActionDate));
-    return tables.claims
-      .filter((claim) => (!claim.archived && hasActiveStatus(claim)) === isActive)
+  const selectAllClaims = () =>
+    [...tables.claims]
+      .sort((left, right) => compareText(left.id, right.id))
       .map((claim) =>
         cloneValue({
           ...claim,
@@ -45,14 +43,22 @@ export function createFakeRepository() {
           adjustments: selectChildren('adjustments', claim.id),
         }),
       );
+
+  function selectClaims(activeStatuses, isActive) {
+    const hasActiveStatus = ({ status, nextAction, nextActionDate }) =>
+      activeStatuses.includes(status) ||
+      (status === 'denied' && Boolean(nextAction || nextActionDate));
+    return selectAllClaims().filter(
+      (claim) => (!claim.archived && hasActiveStatus(claim)) === isActive,
+    );
   }
 
-  async function writeTables(changedTables) {
+  async function writeTables(changedTables, backupState) {
     if (shouldFailWrite) {
       shouldFailWrite = false;
       throw new StorageError('Injected write failure');
     }
-    tables = { ...tables, ...changedTables };
+    tables = { ...tables, ...changedTables, ...(backupState && { backupState }) };
   }
 
   return {
@@ -65,10 +71,17 @@ export function createFakeRepository() {
     readHistoryClaims: async (activeStatuses, { afterId, limit }) =>
       selectClaims(activeStatuses, false)
         .filter(({ id }) => id > afterId)
-        .sort((left, right) => compareText(left.id, right.id))
         .slice(0, limit),
+    readClaimIds: async ({ afterId, limit }) =>
+      selectAllClaims()
+        .map(({ id }) => id)
+        .filter((id) => afterId === null || id > afterId)
+        .slice(0, limit),
+    readClaims: async (claimIds) => selectAllClaims().filter(({ id }) => claimIds.includes(id)),
+    readClaimVersions: async () => tables.claims.map(({ id, updatedAt }) => ({ id, updatedAt })),
+    countClaims: async () => tables.claims.length,
 
-    writeClaim({ claim, activityEntries, removedEntryId, shouldDeleteUnsavedClaim }) {
+    writeClaim({ claim, activityEntries, removedEntryId, shouldDeleteUnsavedClaim }, backupState) {
       const { lineItems, evidenceItems, adjustments, ...claimRow } = cloneValue(claim);
       return writeTables({
         claims: [...omitClaim(claim.id), claimRow],
@@ -80,19 +93,20 @@ export function createFakeRepository() {
           ...activityEntries,
         ],
         unsavedClaim: shouldDeleteUnsavedClaim ? null : tables.unsavedClaim,
-      });
+      }, backupState);
     },
 
-    deleteClaim: (claimId) =>
+    deleteClaim: (claimId, backupState) =>
       writeTables({
         claims: omitClaim(claimId),
         lineItems: omitChildren('lineItems', claimId),
         evidenceItems: omitChildren('evidenceItems', claimId),
         adjustments: omitChildren('adjustments', claimId),
         activityEntries: omitChildren('activityEntries', claimId),
-      }),
+      }, backupState),
 
     readActivity: async (claimId) => selectActivity(claimId),
+    readActivityOfClaims: async (claimIds) => claimIds.flatMap(selectActivity),
     writeActivity(entries, replacedKind) {
       const replacedEntries = entries
         .map(({ claimId }) => selectActivity(claimId)[0])
@@ -103,9 +117,23 @@ export function createFakeRepository() {
       return writeTables({ activityEntries: [...keptEntries, ...entries] });
     },
     readSettings: async () => cloneValue(tables.settings),
-    writeSettings: (settings) => writeTables({ settings }),
+    writeSettings: (settings, backupState) => writeTables({ settings }, backupState),
+    readBackupState: async () => cloneValue(tables.backupState),
+    writeBackupState: (backupState) => writeTables({ backupState }),
     readUnsavedClaim: async () => cloneValue(tables.unsavedClaim),
     writeUnsavedClaim: (unsavedClaim) => writeTables({ unsavedClaim }),
     deleteAllData: () => writeTables(createEmptyTables()),
+    vacuumDatabase: async () => {},
+
+    // The fake's backup is a single chunk, whose one row is all of its tables.
+    async exportTables({ onStart, onChunk }) {
+      await onStart({ formatVersion: 1, rowCount: 1 });
+      await onChunk({ table: 'all', values: [{ ...tables, backupState: null }] });
+    },
+    async importTables({ writeChunks }, backupState) {
+      const rows = [];
+      await writeChunks(({ values }) => rows.push(...values));
+      await writeTables(rows[0], backupState);
+    },
   };
 }

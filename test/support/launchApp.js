@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import App from '../../App.js';
 import DateDialog from '../../src/device/DateDialog.js';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings.js';
+import { createFakeFileDependencies } from '../fakes/fakeFiles.js';
 import { createFakeRepository } from '../fakes/fakeRepository.js';
 import { buildTestClaim, generateTestId } from './builders.js';
 import { readActivityDetails, readAllClaims, writeClaims } from './storage.js';
@@ -29,6 +30,7 @@ function failOnProgrammingError(error) {
 export async function launchApp({ claims = [], settings, isOnboarded = true, ...overrides } = {}) {
   const dependencies = {
     repository: createFakeRepository(),
+    ...createFakeFileDependencies(),
     generateId: generateTestId,
     getCurrentTime: () => new Date(),
     decimalSeparator: '.',

@@ -49,6 +49,7 @@ export async function openSqlJsDatabase(fileBytes) {
       recordStatement(sql);
       connection.exec(sql);
     },
+    closeAsync: async () => connection.close(),
 
     statements,
     selectRows,
@@ -61,6 +62,8 @@ export async function openSqlJsDatabase(fileBytes) {
           selectRows(`SELECT * FROM ${name}`),
         ]),
       ),
+    /** Returns the file's content. It reopens the connection, which resets its PRAGMAs. */
+    exportBytes: () => Buffer.from(connection.export()),
     /** Closes the connection and returns the file's content. */
     closeToBytes() {
       const bytes = connection.export();

@@ -2,6 +2,7 @@ import { createSqliteRepository } from '../../src/database/sqliteRepository.js';
 import { ACTIVE_STATUSES } from '../../src/domain/status.js';
 import { createAppStore } from '../../src/store/createAppStore.js';
 import { compareText } from '../../src/utils/text.js';
+import { createFakeFileDependencies } from '../fakes/fakeFiles.js';
 import { createIdGenerator, NOW } from './builders.js';
 import { openSqlJsDatabase } from './sqlJsDatabase.js';
 
@@ -36,6 +37,7 @@ export async function readActivityDetails(repository, claimId) {
 export async function startStore(repository, generateId = createIdGenerator('stored')) {
   const appStore = createAppStore({
     repository,
+    ...createFakeFileDependencies(),
     generateId,
     getCurrentTime: () => new Date(NOW),
     logError: () => {},
