@@ -20,11 +20,9 @@ export default function App({ dependencies }) {
           <StoreProvider>
             <TodayProvider>
               <ToastProvider>
-                <ErrorBoundary Fallback={RenderErrorScreen}>
+                <ErrorBoundary Fallback={RenderErrorScreen} onError={dependencies.logError}>
                   <DialogProvider>
-                    <StartupGate>
-                      <RootNavigator />
-                    </StartupGate>
+                    <StartupGate Navigator={RootNavigator} />
                   </DialogProvider>
                 </ErrorBoundary>
               </ToastProvider>

@@ -2,8 +2,8 @@
 // have run, because a corrupt page can be what stopped one.
 import { catchCorruption } from '../utils/storageError.js';
 import { listRecordTables } from './schema.js';
-import { ROWS_PER_CHUNK } from './tableTransfer.js';
 import { CHILD_TABLES, CLAIMS, JSON_VALUES_SQL } from './tables.js';
+import { ROWS_PER_CHUNK } from './tableTransfer.js';
 
 // Ends the scan of a table whose last page is corrupt, where every higher rowid fails too.
 const MAX_SKIPPED_ROWID_COUNT = 2000;

@@ -36,8 +36,7 @@ function allowKeys(labelByKey) {
 /** Returns a function that gives the name of a record's first invalid field, or null. */
 function createFieldValidator(checkByField) {
   const checks = Object.entries(checkByField).map(([name, isValid]) => ({ name, isValid }));
-  return (record) =>
-    checks.find(({ name, isValid }) => !isValid(record[name]))?.name ?? null;
+  return (record) => checks.find(({ name, isValid }) => !isValid(record[name]))?.name ?? null;
 }
 
 const isCondition = allowKeys(CONDITION_LABELS);

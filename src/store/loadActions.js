@@ -53,7 +53,10 @@ export function createLoadActions({ store, repository, enqueueAction, logError, 
     load.afterId = batch.lastId;
     if (batch.lastId !== undefined) return true;
 
-    store.setState({ historyClaims: historyClaims.concat(load.claims), historyStatus: load.status });
+    store.setState({
+      historyClaims: historyClaims.concat(load.claims),
+      historyStatus: load.status,
+    });
     return false;
   }
 

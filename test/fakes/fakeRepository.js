@@ -83,27 +83,33 @@ export function createFakeRepository() {
 
     writeClaim({ claim, activityEntries, removedEntryId, shouldDeleteUnsavedClaim }, backupState) {
       const { lineItems, evidenceItems, adjustments, ...claimRow } = cloneValue(claim);
-      return writeTables({
-        claims: [...omitClaim(claim.id), claimRow],
-        lineItems: [...omitChildren('lineItems', claim.id), ...lineItems],
-        evidenceItems: [...omitChildren('evidenceItems', claim.id), ...evidenceItems],
-        adjustments: [...omitChildren('adjustments', claim.id), ...adjustments],
-        activityEntries: [
-          ...removeRecord(tables.activityEntries, removedEntryId),
-          ...activityEntries,
-        ],
-        unsavedClaim: shouldDeleteUnsavedClaim ? null : tables.unsavedClaim,
-      }, backupState);
+      return writeTables(
+        {
+          claims: [...omitClaim(claim.id), claimRow],
+          lineItems: [...omitChildren('lineItems', claim.id), ...lineItems],
+          evidenceItems: [...omitChildren('evidenceItems', claim.id), ...evidenceItems],
+          adjustments: [...omitChildren('adjustments', claim.id), ...adjustments],
+          activityEntries: [
+            ...removeRecord(tables.activityEntries, removedEntryId),
+            ...activityEntries,
+          ],
+          unsavedClaim: shouldDeleteUnsavedClaim ? null : tables.unsavedClaim,
+        },
+        backupState,
+      );
     },
 
     deleteClaim: (claimId, backupState) =>
-      writeTables({
-        claims: omitClaim(claimId),
-        lineItems: omitChildren('lineItems', claimId),
-        evidenceItems: omitChildren('evidenceItems', claimId),
-        adjustments: omitChildren('adjustments', claimId),
-        activityEntries: omitChildren('activityEntries', claimId),
-      }, backupState),
+      writeTables(
+        {
+          claims: omitClaim(claimId),
+          lineItems: omitChildren('lineItems', claimId),
+          evidenceItems: omitChildren('evidenceItems', claimId),
+          adjustments: omitChildren('adjustments', claimId),
+          activityEntries: omitChildren('activityEntries', claimId),
+        },
+        backupState,
+      ),
 
     readActivity: async (claimId) => selectActivity(claimId),
     readActivityOfClaims: async (claimIds) => claimIds.flatMap(selectActivity),

@@ -39,7 +39,8 @@ test('the splash screen hides once the Board is ready', async () => {
 
 test.each([
   [undefined, 'Couldn’t open your records'],
-  ['corrupt', 'Your records file is damaged'],
+  ['corrupt', 'Some records can’t be read'],
+  ['diskFull', 'The phone’s storage is full'],
   ['newerVersion', 'Update Dockslip'],
 ])('a start-up error with code %s shows "%s"', async (code, title) => {
   const app = await launchApp({ repository: createFailingRepository('readActiveClaims', code) });

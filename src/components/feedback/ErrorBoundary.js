@@ -1,11 +1,15 @@
 import { Component } from 'react';
 
-/** After a render error, renders `Fallback`, whose `onReset` mounts `children` afresh. */
+/** Passes a render error to `onError` and renders `Fallback`, whose `onReset` remounts `children`. */
 export default class ErrorBoundary extends Component {
   state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  componentDidCatch(error) {
+    this.props.onError(error);
   }
 
   render() {

@@ -4,12 +4,22 @@ import TitledSection from '../../components/layout/TitledSection.js';
 import ListRow from '../../components/lists/ListRow.js';
 import RowGroup from '../../components/lists/RowGroup.js';
 import { colors } from '../../theme/index.js';
+import useLastBackup from '../backup/useLastBackup.js';
 
 export default function DataSection() {
   const navigation = useNavigation();
+  const { summaryText } = useLastBackup();
   return (
     <TitledSection title="Your data" isFlush>
       <RowGroup>
+        <ListRow
+          leading={<Icon name="shield-checkmark-outline" color={colors.primary} />}
+          title="Backup and Restore"
+          subtitle={summaryText}
+          label={`Backup and Restore, ${summaryText}`}
+          hasChevron
+          onPress={() => navigation.navigate('Backup')}
+        />
         <ListRow
           leading={<Icon name="share-outline" color={colors.primary} />}
           title="Export CSV"

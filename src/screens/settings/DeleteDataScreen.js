@@ -1,34 +1,41 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import ActionButton from '../../components/buttons/ActionButton.js';
+import IconTile from '../../components/display/IconTile.js';
 import NoticeBanner from '../../components/feedback/NoticeBanner.js';
 import FormTextField, { IDENTIFIER_INPUT_PROPS } from '../../components/fields/FormTextField.js';
 import ScrollBody from '../../components/layout/ScrollBody.js';
 import SectionCard from '../../components/layout/SectionCard.js';
-import { useDependencies } from '../../context/DependenciesContext.js';
+import ListRow from '../../components/lists/ListRow.js';
 import { useActions } from '../../context/StoreContext.js';
 import { useToast } from '../../context/ToastContext.js';
 import { DELETE_CONFIRMATION_WORD, isDeleteConfirmed } from '../../domain/forms/settingsForm.js';
+import { joinText } from '../../utils/text.js';
+import useLastBackup from '../backup/useLastBackup.js';
 import useGuardedAction from '../shared/forms/useGuardedAction.js';
 import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
 
 export default function DeleteDataScreen({ navigation }) {
-  const { exportFiles } = useDependencies();
-  const { deleteAllData } = useActions();
+  const { deleteAllFiles, deleteAllData } = useActions();
   const { reportSuccess, reportFailure } = useToast();
+  const { summaryText, changeText } = useLastBackup();
   const form = useForm({ defaultValues: { confirmation: '' } });
   const confirmation = useWatch({ control: form.control, name: 'confirmation' });
-  const { runAction, isBusy } = useGuardedAction(() =>
-    reportFailure('Couldn’t delete. Your records are unchanged. Try again.'),
+  const { runAction, isBusy } = useGuardedAction((error) =>
+    reportFailure('Couldn’t delete. Your records are unchanged. Try again.', error),
   );
+  usePreventRemove(isBusy, () => {});
 
-  // The files go first: they are only copies, so a failure at either step leaves every record.
+  // The files go first, so that a failure at either step leaves every record.
   async function deleteEverything() {
-    await exportFiles.removeFiles();
+    Keyboard.dismiss();
+    await deleteAllFiles();
     await deleteAllData();
     reportSuccess('All data deleted');
-    navigation.popTo('Tabs', { screen: 'Board' });
   }
 
+  const backupText = joinText([summaryText, changeText]);
   return (
     <StackScreenFrame
       title="Delete all data"
@@ -37,7 +44,7 @@ export default function DeleteDataScreen({ navigation }) {
           title="Delete Everything"
           icon="trash-outline"
           variant="danger"
-          disabled={!isDeleteConfirmed(confirmation)}
+          disabled={!isBusy && !isDeleteConfirmed(confirmation)}
           isBusy={isBusy}
           onPress={() => runAction(deleteEverything)}
         />
@@ -47,10 +54,19 @@ export default function DeleteDataScreen({ navigation }) {
         <NoticeBanner
           tone="danger"
           title="This can’t be undone."
-          message="Every claim, with its lines, evidence and activity, is removed from this phone. So are your settings and the last exported file."
-          actionTitle="Export CSV First"
-          onAction={() => navigation.navigate('Export')}
+          message="Every claim and setting is removed from this phone, and so are Dockslip’s undo copies, damaged files and exports. Backups that you saved or sent are kept."
         />
+        <SectionCard isFlush>
+          <ListRow
+            leading={<IconTile name="shield-checkmark-outline" />}
+            title="Back Up First"
+            subtitle={backupText}
+            label={`Back Up First, ${backupText}`}
+            hasChevron
+            disabled={isBusy}
+            onPress={() => navigation.navigate('Backup')}
+          />
+        </SectionCard>
         <SectionCard>
           <FormTextField
             form={form}

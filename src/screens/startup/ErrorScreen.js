@@ -6,12 +6,13 @@ import ScrollBody from '../../components/layout/ScrollBody.js';
 import TopBar from '../../components/layout/TopBar.js';
 
 /** A full-screen error that renders outside the navigator. */
-export default function ErrorScreen({ actionTitle, onAction, ...panelProps }) {
+export default function ErrorScreen({ actionTitle, onAction, children, ...panelProps }) {
   return (
     <ScreenFrame topBar={<TopBar isLarge title="Dockslip" leading={<AppLogo size={30} />} />}>
       <ScrollBody>
         <MessagePanel icon="alert-circle-outline" tone="danger" {...panelProps}>
           <ActionButton title={actionTitle} onPress={onAction} />
+          {children}
         </MessagePanel>
       </ScrollBody>
     </ScreenFrame>

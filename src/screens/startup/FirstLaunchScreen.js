@@ -1,12 +1,20 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ActionButton from '../../components/buttons/ActionButton.js';
+import TextButton from '../../components/buttons/TextButton.js';
 import AppLogo from '../../components/display/AppLogo.js';
 import AppText from '../../components/display/AppText.js';
 import IconTile from '../../components/display/IconTile.js';
 import ScreenFrame from '../../components/layout/ScreenFrame.js';
 import SectionCard from '../../components/layout/SectionCard.js';
 import { colors, contentColumn, spacing } from '../../theme/index.js';
+import useRestorePicker from '../backup/useRestorePicker.js';
+import FocusedToastOutlet from '../shared/frames/FocusedToastOutlet.js';
+import useFinishOnboarding from './useFinishOnboarding.js';
+
+// Android's cloud backup is turned off for this app, and iOS's is not.
+const PHONE_BACKUP_EXCEPTION =
+  Platform.OS === 'ios' ? ', here or with the iPhone’s own backup' : '';
 
 const NOTES = [
   {
@@ -17,7 +25,7 @@ const NOTES = [
   {
     icon: 'phone-portrait-outline',
     title: 'Records are kept on this phone',
-    text: 'Dockslip never uploads them. No account, no ads and no tracking.',
+    text: `It holds the only copy until you back it up${PHONE_BACKUP_EXCEPTION}. Dockslip uploads nothing, and has no account, ads or tracking.`,
   },
   {
     icon: 'information-circle-outline',
@@ -26,12 +34,31 @@ const NOTES = [
   },
 ];
 
-export default function FirstLaunchScreen({ onContinue }) {
+export default function FirstLaunchScreen({ navigation }) {
   const insets = useSafeAreaInsets();
+  const finishOnboarding = useFinishOnboarding();
+  const pickAndRestore = useRestorePicker();
+
+  function openBoard() {
+    finishOnboarding();
+    navigation.replace('Tabs');
+  }
+
   return (
     <ScreenFrame
       topBar={<View style={[styles.statusBarFill, { height: insets.top }]} />}
-      footer={<ActionButton title="Get Started" onPress={onContinue} />}
+      toast={<FocusedToastOutlet />}
+      footer={
+        <>
+          <ActionButton title="Get Started" onPress={openBoard} />
+          <TextButton
+            title="Restore from Backup"
+            variant="strong"
+            onPress={pickAndRestore}
+            style={styles.restore}
+          />
+        </>
+      }
     >
       <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.container}>
         <View style={styles.hero}>
@@ -65,6 +92,7 @@ export default function FirstLaunchScreen({ onContinue }) {
 
 const styles = StyleSheet.create({
   statusBarFill: { backgroundColor: colors.topBar },
+  restore: { marginTop: spacing.xs, marginBottom: -spacing.sm },
   container: { flexGrow: 1 },
   hero: {
     flexGrow: 1,

@@ -1,3 +1,4 @@
+import TextButton from '../../components/buttons/TextButton.js';
 import { useActions, useStoreValue } from '../../context/StoreContext.js';
 import ErrorScreen from './ErrorScreen.js';
 
@@ -9,26 +10,24 @@ const PANEL_BY_ERROR_CODE = {
     message:
       'Your records were saved by a newer version. They have not been changed. Update the app to open them.',
   },
-  corrupt: {
-    title: 'Your records file is damaged',
-    message:
-      'Dockslip can’t read it and has left it as it is. Restart the phone and try again. Don’t uninstall the app: that deletes the file.',
+  diskFull: {
+    title: 'The phone’s storage is full',
+    message: 'Nothing has been deleted. Free some storage, then try again.',
   },
 };
 
 const DEFAULT_PANEL = {
   title: 'Couldn’t open your records',
-  message: 'Nothing has been deleted. Check that the phone has free storage, then try again.',
+  message: 'Nothing has been deleted. Try again, and restart the phone if that doesn’t help.',
 };
 
 export default function StartupErrorScreen() {
   const errorCode = useStoreValue((state) => state.startupErrorCode);
-  const { loadStartupData } = useActions();
+  const { loadStartupData, openRecovery } = useActions();
+  const panel = PANEL_BY_ERROR_CODE[errorCode];
   return (
-    <ErrorScreen
-      {...(PANEL_BY_ERROR_CODE[errorCode] ?? DEFAULT_PANEL)}
-      actionTitle="Try Again"
-      onAction={loadStartupData}
-    />
+    <ErrorScreen {...(panel ?? DEFAULT_PANEL)} actionTitle="Try Again" onAction={loadStartupData}>
+      {!panel && <TextButton title="Recover or Restore" variant="strong" onPress={openRecovery} />}
+    </ErrorScreen>
   );
 }

@@ -5,52 +5,75 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../context/DependenciesContext.js';
 import { useActions, useStoreValue } from '../../context/StoreContext.js';
 import { colors } from '../../theme/index.js';
-import FirstLaunchScreen from './FirstLaunchScreen.js';
 import StartupErrorScreen from './StartupErrorScreen.js';
+import useFinishOnboarding from './useFinishOnboarding.js';
 
-/** `isOnboarded` is null until read. If the flag's storage fails, the note is only shown again. */
-function useOnboarding() {
-  const { onboardingFlag } = useDependencies();
-  const [isOnboarded, setIsOnboarded] = useState(null);
+/** Null until the flag is read. A restore or a recovery takes the place of the first-launch note. */
+function useIsOnboarded(hasReplacedRecords) {
+  const { onboardingFlag, logError } = useDependencies();
+  const finishOnboarding = useFinishOnboarding();
+  const [isFlagSet, setIsFlagSet] = useState(null);
 
   useEffect(() => {
-    onboardingFlag.isSet().then(setIsOnboarded, () => setIsOnboarded(false));
-  }, [onboardingFlag]);
+    onboardingFlag.isSet().then(setIsFlagSet, (error) => {
+      logError(error);
+      setIsFlagSet(false);
+    });
+  }, [onboardingFlag, logError]);
 
-  function finishOnboarding() {
-    setIsOnboarded(true);
-    onboardingFlag.setFlag().catch(() => {});
-  }
+  useEffect(() => {
+    if (hasReplacedRecords && isFlagSet === false) finishOnboarding();
+  }, [hasReplacedRecords, isFlagSet, finishOnboarding]);
 
-  return { isOnboarded, finishOnboarding };
+  return hasReplacedRecords || isFlagSet;
 }
 
-/** Holds the splash screen until the first screen can render, and then starts the history load. */
-export default function StartupGate({ children }) {
-  const { hideSplashScreen } = useDependencies();
-  const { loadHistory } = useActions();
+/**
+ * Holds the splash screen until the first screen can render, and then starts the background work.
+ * `Navigator` is remounted whenever all records are replaced, so that no screen outlives its data.
+ */
+export default function StartupGate({ Navigator }) {
+  const { hideSplashScreen, logError } = useDependencies();
+  const { loadHistory, prepareActiveClaims, removeUnusedFiles } = useActions();
   const startupStatus = useStoreValue((state) => state.startupStatus);
-  const { isOnboarded, finishOnboarding } = useOnboarding();
+  const needsRecovery = useStoreValue(
+    (state) => state.startupStatus === 'failed' && state.isDamaged,
+  );
+  const databaseRevision = useStoreValue((state) => state.databaseRevision);
+  const isOnboarded = useIsOnboarded(databaseRevision > 0);
   const [isFontLoaded, fontError] = useFonts(Ionicons.font);
 
   const isLoading =
     startupStatus === 'loading' || isOnboarded === null || !(isFontLoaded || fontError);
 
   useEffect(() => {
-    if (isLoading) return;
-    hideSplashScreen();
-    if (startupStatus === 'loaded') loadHistory();
-  }, [isLoading, startupStatus, hideSplashScreen, loadHistory]);
+    if (fontError) logError(fontError);
+  }, [fontError, logError]);
+
+  useEffect(() => {
+    if (!isLoading) hideSplashScreen();
+  }, [isLoading, hideSplashScreen]);
+
+  const isStarted = !isLoading && startupStatus === 'loaded';
+  useEffect(() => {
+    if (!isStarted) return;
+    prepareActiveClaims();
+    loadHistory();
+    removeUnusedFiles();
+  }, [isStarted, databaseRevision, prepareActiveClaims, loadHistory, removeUnusedFiles]);
 
   if (isLoading) {
     return (
       <View style={styles.loading}>
-        <ActivityIndicator aria-label="Loading" size="large" color={colors.inverseText} />
+        <ActivityIndicator accessibilityLabel="Loading" size="large" color={colors.inverseText} />
       </View>
     );
   }
+  if (needsRecovery) return <Navigator key="recovery" initialRouteName="Recovery" />;
   if (startupStatus === 'failed') return <StartupErrorScreen />;
-  return isOnboarded ? children : <FirstLaunchScreen onContinue={finishOnboarding} />;
+  return (
+    <Navigator key={databaseRevision} initialRouteName={isOnboarded ? 'Tabs' : 'FirstLaunch'} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -63,7 +63,12 @@ export async function salvageRecords(services, staging, onProgress) {
     if (repair) await staging.writeClaim({ previousClaim: claim, ...repair });
     else await staging.deleteClaim(claim.id);
     const { id, carrier, proNumber, bolNumber } = claim;
-    report[repair ? 'incompleteClaims' : 'invalidClaims'].push({ id, carrier, proNumber, bolNumber });
+    report[repair ? 'incompleteClaims' : 'invalidClaims'].push({
+      id,
+      carrier,
+      proNumber,
+      bolNumber,
+    });
   }
 
   const claimCount = await staging.countClaims();

@@ -4,7 +4,8 @@ import { useActions, useStoreValue } from '../../../context/StoreContext.js';
 /** Says that closed and archived claims are not available yet. `consequence` says what that means. */
 export default function HistoryNotice({ consequence }) {
   const historyStatus = useStoreValue((state) => state.historyStatus);
-  const { loadHistory } = useActions();
+  const isDamaged = useStoreValue((state) => state.isDamaged);
+  const { loadHistory, openRecovery } = useActions();
 
   if (historyStatus === 'loaded') return null;
   if (historyStatus === 'loading') {
@@ -20,10 +21,14 @@ export default function HistoryNotice({ consequence }) {
   return (
     <NoticeBanner
       tone="danger"
-      title="Couldn’t read closed and archived claims."
+      title={
+        isDamaged
+          ? 'Some closed or archived claims are damaged.'
+          : 'Couldn’t read closed and archived claims.'
+      }
       message={consequence}
-      actionTitle="Try Again"
-      onAction={loadHistory}
+      actionTitle={isDamaged ? 'Recover' : 'Try Again'}
+      onAction={isDamaged ? openRecovery : loadHistory}
     />
   );
 }

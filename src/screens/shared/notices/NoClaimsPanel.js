@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import ActionButton from '../../../components/buttons/ActionButton.js';
+import TextButton from '../../../components/buttons/TextButton.js';
 import MessagePanel from '../../../components/feedback/MessagePanel.js';
 import ScrollBody from '../../../components/layout/ScrollBody.js';
+import useRestorePicker from '../../backup/useRestorePicker.js';
 
 export default function NoClaimsPanel() {
   const navigation = useNavigation();
+  const pickAndRestore = useRestorePicker();
   return (
     <ScrollBody>
       <MessagePanel
@@ -17,6 +20,7 @@ export default function NoClaimsPanel() {
           icon="add"
           onPress={() => navigation.navigate('NewClaim')}
         />
+        <TextButton title="Restore from Backup" variant="strong" onPress={pickAndRestore} />
       </MessagePanel>
     </ScrollBody>
   );

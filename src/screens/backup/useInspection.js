@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+import { useDependencies } from '../../context/DependenciesContext.js';
+import { useActions } from '../../context/StoreContext.js';
+import useCancellableTask from './useCancellableTask.js';
+
+/**
+ * Runs `inspect(onProgress)` on mounting and whenever it changes, and returns its `result` or its
+ * `error`; both are undefined while it runs. Leaving the screen cancels it and removes its files.
+ */
+export default function useInspection(inspect) {
+  const { logError } = useDependencies();
+  const { removeUnusedFiles } = useActions();
+  const { percent, runTask } = useCancellableTask();
+  const [attemptCount, setAttemptCount] = useState(0);
+  const [outcome, setOutcome] = useState({});
+
+  useEffect(() => {
+    const finish = (fields) => setOutcome({ ...fields, inspect, attemptCount });
+    runTask(async (onProgress) => finish({ result: await inspect(onProgress) })).catch((error) => {
+      logError(error);
+      finish({ error });
+    });
+  }, [inspect, attemptCount, runTask, logError]);
+
+  useEffect(
+    () => () => {
+      removeUnusedFiles();
+    },
+    [removeUnusedFiles],
+  );
+
+  const isCurrent = outcome.inspect === inspect && outcome.attemptCount === attemptCount;
+  const { result, error } = isCurrent ? outcome : {};
+  return { percent, result, error, retryInspection: () => setAttemptCount(attemptCount + 1) };
+}
