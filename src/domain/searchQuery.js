@@ -1,6 +1,6 @@
 // A query is read in two ways, as plain words and as a number, and a claim matches if it matches
-// every term of either reading. A term is `{ id, spellings, isFoundIn(searchText) }`: terms with one
-// `id` match alike, and `spellings` are the forms of it that a row may show in bold.
+// every term of either reading. A term has `isFoundIn(searchText)`, and the `spellings` that a row
+// may show in bold. A word term also has an `id`, which is equal for terms that match alike.
 import { normalizeText } from '../utils/text.js';
 import {
   compactText,
@@ -60,7 +60,6 @@ function createNumberTerm(number) {
   const key = removeLeadingZeros(compactNumber);
   const keyStart = ` ${key}`;
   return {
-    id: `#${compactNumber}`,
     spellings: [compactNumber, key],
     isFoundIn: ({ numbers, numberKeys }) =>
       numbers.includes(key) && (numbers.includes(compactNumber) || numberKeys.includes(keyStart)),

@@ -62,14 +62,6 @@ export function normalizeText(text) {
   return plainText.replace(/\s+/g, ' ').trim();
 }
 
-/**
- * Returns the comparison key of a PRO, BOL or SKU: spaces and punctuation are ignored as well.
- * `%` and `_` remain significant.
- */
-export function normalizeIdentifier(text) {
-  return normalizeText(text).replace(/[ !-$&-/:-@[-^`{-~]/g, '');
-}
-
 /** Joins the non-empty `parts`. */
 export function joinText(parts, separator = ' · ') {
   return parts.filter(Boolean).join(separator);

@@ -190,7 +190,7 @@ describe('for generated claims and queries', () => {
   });
 
   test.each(['carrier', 'proNumber', 'notes'])('any %s finds its own claim', (fieldName) => {
-    const anyText = fc.oneof(text, fc.string());
+    const anyText = fc.oneof(text, fc.string(), fc.string({ unit: 'grapheme' }));
     fc.assert(
       fc.property(anyText, (value) => isFound(`${value} x1`, { [fieldName]: `${value} x1` })),
       { seed: 12, numRuns: 500 },
