@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { buildBoard } from '../../src/domain/board.js';
+import { calculateListTotals } from '../../src/domain/claimList.js';
 import { buildPacketText } from '../../src/domain/packet.js';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings.js';
 import { buildTestClaim, TODAY } from '../support/builders.js';
@@ -98,8 +99,9 @@ test('the Board, the list, the packet and the CSV agree on every estimate', () =
       const [row] = parseExport(buildExportText('claims', [claim]));
       expect({
         board: buildBoard([claim], DEFAULT_SETTINGS, TODAY).openValueMinor,
+        list: calculateListTotals([claim]).valueMinor,
         csv: parseAmount(row.estimated_value),
-      }).toEqual({ board: totalMinor, csv: totalMinor });
+      }).toEqual({ board: totalMinor, list: totalMinor, csv: totalMinor });
     }),
     PROPERTY_OPTIONS,
   );

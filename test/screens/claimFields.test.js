@@ -75,6 +75,12 @@ test('a paid claim is not offered a next action', async () => {
   expect(screen.queryByLabelText('Next action')).toBeNull();
 });
 
+test('an invalid next action date on a paid claim shows its error', async () => {
+  await launchClaimDetail({ status: 'paid', nextActionDate: '9999-01-01' });
+  await tapControls('Edit', 'Save Claim');
+  expectText('Pick a date from 1900 to 2999.');
+});
+
 test.each(['Notes', 'Your reference'])('the hint of %s says that it is printed', async (label) => {
   await launchClaimDetail(OPTIONAL_FIELDS);
   await tapControls('Edit');
