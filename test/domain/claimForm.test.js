@@ -2,6 +2,7 @@ import {
   buildContactPatch,
   buildNewClaimValues,
   calculateNextDueDate,
+  restoreClaimValues,
   validateClaimForm,
 } from '../../src/domain/forms/claimForm.js';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings.js';
@@ -71,6 +72,25 @@ test.each([
     expect(calculateNextDueDate(dates, '2027-01-05', 30)).toBe(expected);
   },
 );
+
+describe('restoreClaimValues', () => {
+  const blankValues = buildNewClaimValues(DEFAULT_SETTINGS, TODAY);
+  const restoreValues = (values) => restoreClaimValues(values, blankValues, () => 'Desk A');
+
+  test('round-trips current values', () => {
+    const values = { ...blankValues, carrier: 'A', carrierContact: 'Pat', shipDate: '2027-01-02' };
+    expect(restoreValues(values)).toEqual(values);
+  });
+
+  test('completes version 1 values, and treats their carrier’s contact as suggested', () => {
+    const values = { carrier: 'A', carrierContact: 'Desk A' };
+    expect(restoreValues({ ...values, isDueDateCustom: false })).toEqual({
+      ...blankValues,
+      ...values,
+      suggestedContact: 'Desk A',
+    });
+  });
+});
 
 describe('a carrier change', () => {
   test.each([

@@ -43,6 +43,18 @@ export function buildNewClaimValues(settings, deliveryDate) {
   };
 }
 
+/**
+ * Completes a stored `unsavedClaim`, which lacks the values that were added after its version.
+ * `findContact(carrier)` supplies a missing `suggestedContact`.
+ */
+export function restoreClaimValues(unsavedClaim, blankValues, findContact) {
+  const values = { ...blankValues, ...unsavedClaim };
+  return {
+    ...pickFields(values, Object.keys(blankValues)),
+    suggestedContact: unsavedClaim.suggestedContact ?? findContact(values.carrier),
+  };
+}
+
 export function buildClaimValues(claim) {
   return {
     ...pickFields(claim, Object.keys(HEADER_FIELD_LABELS)),

@@ -6,8 +6,11 @@ import ScrollBody from '../../components/layout/ScrollBody.js';
 import { useActions, useInitialStoreValue, useSettings } from '../../context/StoreContext.js';
 import { useToast } from '../../context/ToastContext.js';
 import { useToday } from '../../context/TodayContext.js';
-import { buildNewClaimValues, validateClaimForm } from '../../domain/forms/claimForm.js';
-import { restoreClaimValues } from '../../domain/forms/unsavedClaimForm.js';
+import {
+  buildNewClaimValues,
+  restoreClaimValues,
+  validateClaimForm,
+} from '../../domain/forms/claimForm.js';
 import { buildSuggestionIndex, findCarrierContact } from '../../domain/suggestions.js';
 import { combineClaims } from '../../store/state.js';
 import useEditor from '../shared/forms/useEditor.js';
@@ -70,12 +73,10 @@ function NewClaimForm({ restoredValues }) {
 
 function selectUnsavedValues(state, today) {
   if (!state.unsavedClaim) return null;
-  const suggestionIndex = buildSuggestionIndex(combineClaims(state));
-  return restoreClaimValues(state.unsavedClaim, {
-    settings: state.settings,
-    today,
-    findContact: (carrier) => findCarrierContact(suggestionIndex, carrier),
-  });
+  const findContact = (carrier) =>
+    findCarrierContact(buildSuggestionIndex(combineClaims(state)), carrier);
+  const blankValues = buildNewClaimValues(state.settings, today);
+  return restoreClaimValues(state.unsavedClaim, blankValues, findContact);
 }
 
 /** Offers the unsaved claim first, if there is one, so that new typing cannot overwrite it. */
