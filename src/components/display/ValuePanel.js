@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, tones } from '../../theme/index.js';
 import WrapRow from '../layout/WrapRow.js';
 import AppText from './AppText.js';
+import { getFigureVariant } from './Metric.js';
 
 /** An editor's live total. `detail` is its arithmetic, or the reason that `valueText` is missing. */
 function ValuePanel({ label, detail, valueText = '—', note, noteColor }) {
@@ -21,7 +22,7 @@ function ValuePanel({ label, detail, valueText = '—', note, noteColor }) {
           </AppText>
         )}
       </View>
-      <AppText variant="metric" color={tones.info.text}>
+      <AppText variant={getFigureVariant(valueText)} color={tones.info.text}>
         {valueText}
       </AppText>
     </WrapRow>

@@ -44,7 +44,7 @@ testJourney(
     await user.tapControl('Save Line');
     await user.tapControl('Add a charge or credit');
     await user.tapControl('Freight charges', 'radio');
-    await user.page.keyboard.type('166.48');
+    await user.fillFields({ Amount: '166.48' });
     await user.tapControl('Save');
     await user.tapControl('Add a charge or credit');
     await user.fillFields({ 'What for': 'Scrap metal', Amount: '-150' });
