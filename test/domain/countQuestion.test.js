@@ -72,6 +72,14 @@ describe('with other lines', () => {
     expect(listValues(question)).toEqual([311_00, 191_00]);
   });
 
+  test('the choices ignore an override, which would make them equal', () => {
+    const question = askAboutNewLine(
+      { ...DAMAGED_LINE, qtyReceived: 80 },
+      { lines: [SHORT_PARTNER], estimatedValueOverrideMinor: 5_00 },
+    );
+    expect(listValues(question)).toEqual([300_00, 180_00]);
+  });
+
   test('a resolved line is no partner', () => {
     const question = askAboutNewLine(DAMAGED_LINE, {
       lines: [{ ...SHORT_PARTNER, resolved: true }],

@@ -118,6 +118,7 @@ test.each([
   ['S$25', 'SGD'],
   ['R$ 25', 'BRL'],
   ['25 zł', 'PLN'],
+  ['Ksh 25', 'KES'],
   ['￥25', 'JPY'],
   ['zzz 25', 'ZZZ'],
 ])('%s is 25.00 when the currency is %s', (text, currency) => {
