@@ -16,6 +16,16 @@ const LAYOUTS = {
     insets: { top: 47, bottom: 34 },
     fontScale: 2,
   },
+  'small-large-text': {
+    viewport: { width: 320, height: 568 },
+    insets: { top: 20, bottom: 0 },
+    fontScale: 2,
+  },
+  // A resized iPad window.
+  wide: {
+    viewport: { width: 740, height: 400 },
+    insets: { top: 0, bottom: 20, left: 60, right: 60 },
+  },
 };
 
 function measureScrollOverflow() {

@@ -29,8 +29,7 @@ async function captureFirstUse(user, captureScreen) {
   await user.fillFields({ Shipped: '10', Received: '5', Rejected: '6', 'Unit value': '0.125' });
   await user.tapControl('Save Line');
   await captureScreen('line-errors', true);
-  await user.fillFields({ Description: 'Floor tile', Rejected: '0', 'Unit value': '12' });
-  await captureScreen('line-notices', true);
+  await user.fillFields({ Description: 'Floor tile', Received: '10', 'Unit value': '12' });
   await user.tapControl('Save Line');
   await user.tapControl(/^Status/);
   await user.tapControl('Withdrawn', 'radio');
@@ -61,7 +60,7 @@ async function captureTopClaim(user, captureScreen) {
   await captureScreen('editor', true);
   await user.tapControl('Cancel');
   await user.tapControl(/^Notes: /);
-  await captureScreen('follow-up');
+  await captureScreen('notes');
   await user.tapControl('Cancel');
   await user.tapControl('Show all');
   await captureScreen('activity');
@@ -80,7 +79,7 @@ async function captureTopClaim(user, captureScreen) {
   await captureScreen('claims');
   await user.openTab('Settings');
   await captureScreen('settings');
-  await user.tapControl(/^Packet header,/);
+  await user.tapControl(/^Default claim window,/);
   await captureScreen('setting-editor');
   await user.tapControl('Cancel');
   await user.tapControl('Export CSV');
@@ -141,7 +140,7 @@ async function captureInteractions(user, captureScreen) {
 async function captureFailedWrites(user, captureScreen) {
   await user.tapFirst(/Nearest deadline/);
   await user.tapControl(/^Status/);
-  await user.tapControl('Filed', 'radio');
+  await user.tapControl('Withdrawn', 'radio');
   await captureScreen('sheet');
   await user.tapControl('Close');
   await user.tapControl('Edit');
@@ -194,6 +193,5 @@ export const scenes = {
   'activity-error': { query: 'sample&fail=readActivity', runScene: captureActivityError },
   'render-error': { query: 'sample&fail=DateDialog', runScene: captureRenderError },
   'open-error': { query: 'fail=readActiveClaims', runScene: captureStartupError },
-  corrupt: { query: 'fail=readActiveClaims&code=corrupt', runScene: captureStartupError },
   newer: { query: 'fail=readActiveClaims&code=newerVersion', runScene: captureStartupError },
 };

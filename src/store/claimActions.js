@@ -7,7 +7,12 @@ import * as lineItems from '../domain/lineItems.js';
 import { reconcileClaim } from '../domain/reconcile.js';
 import { revertChange } from '../domain/revert.js';
 import { RuleError } from '../domain/ruleError.js';
+import { yieldToEventLoop } from '../utils/async.js';
+import { splitIntoChunks } from '../utils/records.js';
 import { buildClaimPatch, buildRemovalPatch, combineClaims, selectClaim } from './state.js';
+
+// Each entry's id is a native call, so an export's entries are built over many tasks.
+const ENTRIES_PER_TASK = 500;
 
 const assignFields = (claim, fields) => ({ ...claim, ...fields });
 
@@ -141,8 +146,6 @@ export function createClaimActions(services) {
     toggleEvidenceItem: createEditAction(evidence.toggleEvidenceItem),
     removeEvidenceItem: createUndoableAction(evidence.removeEvidenceItem),
 
-    readActivity: (claimId) => repository.readActivity(claimId),
-
     /** Writes `note`, which replaces the entry with its `id`, and the next action in `fields`. */
     logUpdate: (claimId, { note, fields }) =>
       changeClaim(claimId, (claim) => assignFields(claim, fields), {
@@ -160,9 +163,12 @@ export function createClaimActions(services) {
       enqueueAction(async () => {
         const context = createContext();
         const targetIds = new Set(claimIds);
-        const activityEntries = combineClaims(store.getState())
-          .filter(({ id }) => targetIds.has(id))
-          .map(({ id }) => createActivityEntry(id, event, context));
+        const claims = combineClaims(store.getState()).filter(({ id }) => targetIds.has(id));
+        const activityEntries = [];
+        for (const chunk of splitIntoChunks(claims, ENTRIES_PER_TASK)) {
+          if (activityEntries.length > 0) await yieldToEventLoop();
+          activityEntries.push(...chunk.map(({ id }) => createActivityEntry(id, event, context)));
+        }
         await repository.writeActivity(
           activityEntries,
           event.kind === 'exported' ? event.kind : null,

@@ -98,6 +98,7 @@ testJourney('a month-end export, then Delete all data', 'sample', async (user) =
   await user.openTab('Claims');
   await user.fillFields({ Search: 'pena' });
   await user.tapControl('Export');
+  await user.tapControl('All claims', 'radio');
   assert.equal((await exportRows()).length, 40);
   await user.tapControl('Filtered claims', 'radio');
   await user.tapControl('Line items', 'radio');
