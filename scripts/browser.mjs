@@ -42,7 +42,7 @@ async function waitForServer(origin) {
 
 /** Runs `npm run dev` with `expoArguments` and Chromium. Returns `{ openPage, stopPreview }`. */
 export async function startPreview(expoArguments = []) {
-  const browser = await launchBrowser();
+  const browsers = [];
   const port = await findFreePort();
   const origin = `http://localhost:${port}`;
   const server = spawn('npm', ['run', 'dev', '--', '--port', String(port), ...expoArguments], {
@@ -55,14 +55,20 @@ export async function startPreview(expoArguments = []) {
   server.unref();
   await waitForServer(origin);
 
-  /** Opens `/?query` in a new profile. `preparePage(page)` runs before the navigation. */
+  /**
+   * Opens `/?query` in a new browser, so that concurrent pages share no clipboard. `preparePage(page)`
+   * runs before the navigation.
+   */
   async function openPage(query, { preparePage, ...contextOptions } = {}) {
+    const browser = await launchBrowser();
+    browsers.push(browser);
     const context = await browser.newContext({
       viewport: { width: 390, height: 844 },
       locale: 'en-US',
       permissions: ['clipboard-read', 'clipboard-write'],
       ...contextOptions,
     });
+    context.once('close', () => browser.close());
     const page = await context.newPage();
     page.setDefaultTimeout(30_000);
     await preparePage?.(page);
@@ -70,5 +76,9 @@ export async function startPreview(expoArguments = []) {
     return page;
   }
 
-  return { origin, openPage, stopPreview: () => browser.close() };
+  return {
+    origin,
+    openPage,
+    stopPreview: () => Promise.all(browsers.map((browser) => browser.close())),
+  };
 }

@@ -109,12 +109,13 @@ export function ToastProvider({ children }) {
 
 /**
  * Placed by the focused screen, which knows where its footer and the keyboard are. An editor works
- * on the claim as it was on opening, so it does not offer the Undo of an earlier change.
+ * on the claim as it was on opening, so it shows no earlier Undo, nor another screen's error.
  */
 export function ToastOutlet({ isInEditor = false }) {
   const toast = useCurrentToast();
   const [initialToast] = useState(toast);
   const { dismissToast } = useToast();
-  if (!toast || (isInEditor && toast === initialToast && toast.onAction)) return null;
+  if (!toast) return null;
+  if (isInEditor && toast === initialToast && (toast.onAction || toast.isError)) return null;
   return <ToastBanner {...toast} onDismiss={dismissToast} />;
 }

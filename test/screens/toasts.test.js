@@ -62,3 +62,9 @@ test('an editor does not offer the Undo of an earlier change', async () => {
   await tapControls('Mark as Ready', 'Edit');
   expectNoText('Undo');
 });
+
+test('an editor does not show the error of the screen before it', async () => {
+  await failArchive(new StorageError('disk I/O error'));
+  await tapControls('Edit');
+  expectNoText(/^Couldn’t save/);
+});

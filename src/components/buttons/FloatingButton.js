@@ -1,14 +1,13 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radii, shadows, spacing } from '../../theme/index.js';
+import useIsLargeText from '../layout/useIsLargeText.js';
 import ActionButton from './ActionButton.js';
 import IconButton from './IconButton.js';
 
-// Above this font scale, the title would cover most of a row.
-const MAX_TITLE_FONT_SCALE = 1.3;
-
+/** With large text it shows only its icon, because the title would cover most of a row. */
 export default function FloatingButton({ title, icon, onPress }) {
-  const { fontScale } = useWindowDimensions();
-  if (fontScale <= MAX_TITLE_FONT_SCALE) {
+  const isLargeText = useIsLargeText();
+  if (!isLargeText) {
     return (
       <ActionButton
         title={title}

@@ -3,7 +3,7 @@ import { colors, spacing } from '../../theme/index.js';
 import TouchTarget from '../buttons/TouchTarget.js';
 import AppText from '../display/AppText.js';
 import Icon from '../display/Icon.js';
-import WrapRow from '../layout/WrapRow.js';
+import LabeledValue from '../layout/LabeledValue.js';
 
 /**
  * `subtitle` is plain text, and `children` are richer content below the title. `value` sits beside
@@ -25,22 +25,19 @@ export default function ListRow({
   const content = (
     <>
       {leading}
-      <WrapRow isSpread rowGap={spacing.xxs} style={styles.main}>
-        <View style={styles.text}>
-          {title && (
-            <AppText variant="strong" color={titleColor} numberOfLines={titleLineCount}>
-              {title}
-            </AppText>
-          )}
-          {subtitle && (
-            <AppText variant="caption" numberOfLines={3}>
-              {subtitle}
-            </AppText>
-          )}
-          {children}
-        </View>
-        {value}
-      </WrapRow>
+      <LabeledValue value={value} style={styles.main}>
+        {title && (
+          <AppText variant="strong" color={titleColor} numberOfLines={titleLineCount}>
+            {title}
+          </AppText>
+        )}
+        {subtitle && (
+          <AppText variant="caption" numberOfLines={3}>
+            {subtitle}
+          </AppText>
+        )}
+        {children}
+      </LabeledValue>
       {hasChevron && <Icon name="chevron-forward" size={18} color={colors.placeholder} />}
     </>
   );
@@ -63,5 +60,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   main: { flex: 1 },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', gap: spacing.xxs },
 });

@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../../theme/index.js';
 import { joinText } from '../../utils/text.js';
 import TextButton from '../buttons/TextButton.js';
 import TouchTarget from '../buttons/TouchTarget.js';
 import AppText from '../display/AppText.js';
-import WrapRow from '../layout/WrapRow.js';
+import LabeledValue from '../layout/LabeledValue.js';
 import DialogFrame from './DialogFrame.js';
 
 function ChoiceButton({ title, detail, valueText, isPrimary, onPress }) {
@@ -15,23 +15,24 @@ function ChoiceButton({ title, detail, valueText, isPrimary, onPress }) {
       onPress={onPress}
       style={[styles.choice, isPrimary && styles.primary]}
     >
-      <WrapRow isSpread rowGap={spacing.xxs}>
-        <View style={styles.text}>
-          <AppText variant="strong" color={color}>
-            {title}
-          </AppText>
-          {detail && (
-            <AppText variant="caption" color={isPrimary && color}>
-              {detail}
+      <LabeledValue
+        value={
+          valueText && (
+            <AppText variant="amount" color={color}>
+              {valueText}
             </AppText>
-          )}
-        </View>
-        {valueText && (
-          <AppText variant="amount" color={color}>
-            {valueText}
+          )
+        }
+      >
+        <AppText variant="strong" color={color}>
+          {title}
+        </AppText>
+        {detail && (
+          <AppText variant="caption" color={isPrimary && color}>
+            {detail}
           </AppText>
         )}
-      </WrapRow>
+      </LabeledValue>
     </TouchTarget>
   );
 }
@@ -73,5 +74,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   primary: { backgroundColor: colors.primary, borderColor: colors.primary },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });

@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, shadows, spacing } from '../../theme/index.js';
 import AppText from '../display/AppText.js';
 import IconTile from '../display/IconTile.js';
@@ -6,10 +7,11 @@ import OverlayModal from './OverlayModal.js';
 
 /** A centered question, visible while mounted. `children` are its answers. */
 export default function DialogFrame({ icon, tone = 'info', title, message, onClose, children }) {
+  const insets = useSafeAreaInsets();
   return (
     <OverlayModal label={title} onClose={onClose}>
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.container}>
-        <View style={styles.dialog}>
+        <View style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}>
           <IconTile name={icon} tone={tone} size={52} isRound />
           <AppText role="heading" variant="title" isCentered style={styles.fullWidth}>
             {title}

@@ -30,7 +30,7 @@ function NotesRow({ claimId, notes }) {
   const notesPreview = truncateText(notes, MAX_NOTES_PREVIEW_LENGTH);
   return (
     <ListRow label={`Notes: ${notesPreview}`} hasChevron onPress={openEditor}>
-      <AppText variant="overline">Notes, printed in the packet</AppText>
+      <AppText variant="overline">Notes</AppText>
       <AppText numberOfLines={8}>{notesPreview}</AppText>
     </ListRow>
   );

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/display/AppText.js';
 import WrapRow from '../../components/layout/WrapRow.js';
 import { spacing } from '../../theme/index.js';
-import CopyTarget from './CopyTarget.js';
+import CopyTarget from '../shared/claims/CopyTarget.js';
 
 /** Shows each non-empty entry of `textByName`, which a long press copies. */
 export default function FactGrid({ textByName }) {

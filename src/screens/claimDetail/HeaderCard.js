@@ -15,7 +15,7 @@ import { calculateEstimatedValue } from '../../domain/value.js';
 import { spacing } from '../../theme/index.js';
 import { formatDecimal } from '../../utils/money.js';
 import { TONE_BY_STATUS } from '../shared/claims/claimTones.js';
-import CopyTarget from './CopyTarget.js';
+import CopyTarget from '../shared/claims/CopyTarget.js';
 import FactGrid from './FactGrid.js';
 import HeaderNotes from './HeaderNotes.js';
 import OverrideSheet from './OverrideSheet.js';

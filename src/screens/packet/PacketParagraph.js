@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/display/AppText.js';
 import RowDivider from '../../components/lists/RowDivider.js';
 import { colors, spacing } from '../../theme/index.js';
-import CopyTarget from '../claimDetail/CopyTarget.js';
+import CopyTarget from '../shared/claims/CopyTarget.js';
 
 const VARIANT_BY_KIND = {
   plain: 'detail',

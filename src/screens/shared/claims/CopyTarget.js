@@ -1,6 +1,6 @@
-import TouchTarget from '../../components/buttons/TouchTarget.js';
-import { useDependencies } from '../../context/DependenciesContext.js';
-import { useToast } from '../../context/ToastContext.js';
+import TouchTarget from '../../../components/buttons/TouchTarget.js';
+import { useDependencies } from '../../../context/DependenciesContext.js';
+import { useToast } from '../../../context/ToastContext.js';
 
 const COPY_ACTIONS = [{ name: 'copy', label: 'Copy' }];
 
