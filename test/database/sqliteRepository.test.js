@@ -1,6 +1,7 @@
 import { SAMPLE_SETTINGS } from '../../dev/samples/typicalSample.js';
 import { runTransaction } from '../../src/database/connection.js';
 import { createSqliteRepository } from '../../src/database/sqliteRepository.js';
+import * as tables from '../../src/database/tables.js';
 import { buildTestClaim, HEADER_FIELDS } from '../support/builders.js';
 import { openSqlJsDatabase } from '../support/sqlJsDatabase.js';
 import {
@@ -27,6 +28,43 @@ test('every table is STRICT', async () => {
   const { database } = await startSqliteStore([]);
   const sql = "SELECT name FROM pragma_table_list WHERE NOT strict AND name NOT LIKE 'sqlite%'";
   expect(database.selectRows(sql)).toEqual([]);
+});
+
+test('the field lists name every column of every table', async () => {
+  const { database } = await startSqliteStore([]);
+  const listFieldNames = (tableName) =>
+    database
+      .selectRows(`PRAGMA table_info(${tableName})`)
+      .map(({ name }) => name.replace(/_(.)/g, (_match, letter) => letter.toUpperCase()))
+      // SQLite assigns it, and only the order of activity entries uses it.
+      .filter((name) => name !== 'sequence');
+  const definitions = Object.values(tables).filter(({ fieldNames }) => fieldNames);
+  expect(
+    Object.fromEntries(definitions.map(({ name, fieldNames }) => [name, [...fieldNames].sort()])),
+  ).toEqual(
+    Object.fromEntries(
+      Object.keys(database.dumpTables()).map((name) => [name, listFieldNames(name).sort()]),
+    ),
+  );
+});
+
+test('a programming error in the driver is not a StorageError', async () => {
+  const repository = createSqliteRepository(async () => ({}));
+  await expect(repository.readSettings()).rejects.toBeInstanceOf(TypeError);
+});
+
+test('a history batch ends with the claim that reaches maxRowCount', async () => {
+  const buildLongClaim = () => buildTestClaim({ status: 'paid', lines: Array(93).fill({}) });
+  const { repository } = await startSqliteStore(Array.from({ length: 5 }, buildLongClaim));
+  const options = { afterId: '', limit: 100, maxRowCount: 250 };
+  expect(await repository.readHistoryClaims(['draft'], options)).toHaveLength(3);
+});
+
+test('reading the active claims uses the index of denied claims with a next action', async () => {
+  const { database, repository } = await startSqliteStore([]);
+  await repository.readActiveClaims(['draft']);
+  const steps = database.selectRows(`EXPLAIN QUERY PLAN ${database.statements.at(-1)}`);
+  expect(JSON.stringify(steps)).toContain('claims_denied_with_next_action');
 });
 
 test('the connection is opened once', async () => {
@@ -83,7 +121,7 @@ test('reading the active claims scans no table', async () => {
   const { database, repository } = await startSqliteStore([]);
   await repository.readActiveClaims(['draft', 'ready']);
   const steps = database.statements
-    .slice(-3)
+    .slice(-4)
     .flatMap((sql) => database.selectRows(`EXPLAIN QUERY PLAN ${sql}`));
   expect(steps.filter(({ detail }) => detail.startsWith('SCAN'))).toEqual([]);
 });

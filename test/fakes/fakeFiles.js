@@ -52,13 +52,13 @@ export function createFakeBackupFiles() {
   };
 }
 
-/** The file dependencies that go with a fake repository, which is never damaged. */
+/** The file dependencies of a repository that has no file, and so is never swapped. */
 export function createFakeFileDependencies(createRepository = createFakeRepository) {
   return {
     hashText,
     backupFiles: createFakeBackupFiles(),
     databaseFiles: {
-      buildStagingDatabase: async (task) => task(await createRepository()),
+      buildStagingDatabase: async (task) => task(createRepository()),
       removeStagingDatabase: async () => {},
       removeOtherDatabases: async () => {},
       listDamagedFiles: async () => [],

@@ -2,6 +2,7 @@
 // by index, so the same one applies to any store.
 import * as fc from 'fast-check';
 import { combineClaims } from '../../src/store/state.js';
+import { BACKUP_OPERATIONS } from './backupOperations.js';
 import { CLAIM_OPERATIONS, noValue, text } from './claimOperations.js';
 import { sortById, startStore } from './storage.js';
 
@@ -30,7 +31,7 @@ const DEFINITIONS = {
 const MISSING_CLAIM = { id: 'missing', lineItems: [], evidenceItems: [], adjustments: [] };
 
 const operationArbitrary = fc.oneof(
-  ...Object.entries(DEFINITIONS).map(([name, [weight, value]]) => ({
+  ...Object.entries({ ...DEFINITIONS, ...BACKUP_OPERATIONS }).map(([name, [weight, value]]) => ({
     weight,
     arbitrary: fc.record({
       name: fc.constant(name),
@@ -53,9 +54,10 @@ function selectTarget(claims, { claimIndex, childIndex }) {
 }
 
 /** A rejection by a claim rule is an expected outcome; any other error fails the test. */
-async function applyOperation(actions, target, { name, value }) {
+async function applyOperation(appStore, target, { name, value }) {
   try {
-    await DEFINITIONS[name][2](actions, target, value);
+    if (name in BACKUP_OPERATIONS) await BACKUP_OPERATIONS[name][2](appStore, value);
+    else await DEFINITIONS[name][2](appStore.actions, target, value);
   } catch (error) {
     if (error.name !== 'RuleError') throw error;
   }
@@ -66,7 +68,7 @@ export async function runOperations(repositories, operations, checkStep) {
   const stores = await Promise.all(repositories.map((repository) => startStore(repository)));
   for (const operation of operations) {
     const target = selectTarget(listClaims(stores[0]), operation);
-    for (const { actions } of stores) await applyOperation(actions, target, operation);
+    for (const appStore of stores) await applyOperation(appStore, target, operation);
     checkStep(stores);
   }
   return stores;

@@ -2,9 +2,9 @@ import { openSqlJsDatabase } from './sqlJsDatabase.js';
 
 /**
  * The directory of database files over a Map from name to bytes, with real SQLite. A connection
- * writes its file when it closes. `onOpen(database, name)` sees each new connection.
+ * writes its file when it closes.
  */
-export function createSqlJsDirectory(bytesByName = new Map(), onOpen = () => {}) {
+export function createSqlJsDirectory(bytesByName = new Map()) {
   const connections = new Map();
   const sharedNames = [];
 
@@ -22,10 +22,13 @@ export function createSqlJsDirectory(bytesByName = new Map(), onOpen = () => {})
     const isExportable = initialBytes.length === 0 || initialBytes.includes('SQLite format 3');
     database.closeAsync = async () => {
       connections.delete(name);
-      bytesByName.set(name, isExportable ? database.closeToBytes() : initialBytes);
+      if (!isExportable) return;
+      // Closing rolls back any open transaction. The savepoint makes ROLLBACK valid without one.
+      database.selectRows('SAVEPOINT closing');
+      database.selectRows('ROLLBACK');
+      bytesByName.set(name, database.closeToBytes());
     };
     connections.set(name, database);
-    onOpen(database, name);
     return database;
   }
 

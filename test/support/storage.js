@@ -3,6 +3,7 @@ import { ACTIVE_STATUSES } from '../../src/domain/status.js';
 import { createAppStore } from '../../src/store/createAppStore.js';
 import { compareText } from '../../src/utils/text.js';
 import { createFakeFileDependencies } from '../fakes/fakeFiles.js';
+import { createFakeRepository } from '../fakes/fakeRepository.js';
 import { createIdGenerator, NOW } from './builders.js';
 import { openSqlJsDatabase } from './sqlJsDatabase.js';
 
@@ -35,9 +36,14 @@ export async function readActivityDetails(repository, claimId) {
 
 /** Returns a store that has read its start-up data, but not the history. */
 export async function startStore(repository, generateId = createIdGenerator('stored')) {
+  // A backup is checked in a staging repository of the kind that wrote it.
+  const createStaging =
+    'closeDatabase' in repository
+      ? () => createSqliteRepository(openSqlJsDatabase)
+      : createFakeRepository;
   const appStore = createAppStore({
     repository,
-    ...createFakeFileDependencies(),
+    ...createFakeFileDependencies(createStaging),
     generateId,
     getCurrentTime: () => new Date(NOW),
     logError: () => {},
@@ -51,4 +57,15 @@ export async function startSqliteStore(claims) {
   const storage = await openSqliteStorage();
   await writeClaims(storage.repository, claims);
   return { ...storage, ...(await startStore(storage.repository)) };
+}
+
+/** Everything that `repository` stores for the user. */
+export async function readContent(repository) {
+  const claims = await readAllClaims(repository);
+  return {
+    claims,
+    activity: await Promise.all(claims.map(({ id }) => repository.readActivity(id))),
+    settings: await repository.readSettings(),
+    draft: await repository.readUnsavedClaim(),
+  };
 }

@@ -1,0 +1,105 @@
+import { readFile } from 'node:fs/promises';
+
+async function openBackupScreen(user) {
+  await user.openTab('Settings');
+  await user.tapControl(/^Backup and Restore/);
+}
+
+/** Resolves to the content of the file that the control `title` downloads. */
+async function downloadBackup(user, title) {
+  const downloadPromise = user.page.waitForEvent('download');
+  await user.tapControl(title);
+  return readFile(await (await downloadPromise).path());
+}
+
+export async function pickFile(user, title, buffer) {
+  const chooserPromise = user.page.waitForEvent('filechooser');
+  await user.tapControl(title);
+  await (await chooserPromise).setFiles({ name: 'picked', mimeType: 'text/plain', buffer });
+}
+
+async function captureBackupAndRestore(user, captureScreen) {
+  await user.findControl('Back Up').scrollIntoViewIfNeeded();
+  await captureScreen('reminder');
+  await user.tapControl('Back Up');
+  await captureScreen('due', true);
+  const backup = await downloadBackup(user, 'Share Backup');
+  await user.waitForText('Did the file arrive?');
+  await captureScreen('arrival');
+  await user.tapControl('Yes');
+  await user.tapControl('Back');
+  await user.tapFirst(/Nearest deadline/);
+  await user.tapControl('Commercial invoice', 'checkbox');
+  await user.tapControl('Back');
+  await openBackupScreen(user);
+
+  await pickFile(user, /^Restore from Backup/, backup.subarray(0, 5000));
+  await user.waitForText('This backup is cut off');
+  await captureScreen('refused');
+  await pickFile(user, 'Choose Another File', backup);
+  await user.waitForText('This backup is complete');
+  await captureScreen('review', true);
+  await user.tapControl('Replace With Backup');
+  await user.waitForText(/claims restored$/);
+  await openBackupScreen(user);
+  await captureScreen('restored', true);
+  await user.tapControl('Back');
+  await user.tapControl('Delete all data');
+  await captureScreen('delete', true);
+}
+
+async function captureFirstLaunch(user, captureScreen) {
+  await user.waitForText('Get Started');
+  await captureScreen('note', true);
+  await user.tapControl('Get Started');
+  await captureScreen('empty-board');
+  await openBackupScreen(user);
+  await captureScreen('no-backup');
+}
+
+async function captureSaveAttempt(user, captureScreen) {
+  await openBackupScreen(user);
+  await user.tapControl('Save Backup');
+  await user.waitForText(/^(85%|No backup was made)/);
+  await captureScreen('save');
+}
+
+async function captureCheck(user, captureScreen) {
+  await pickFile(user, 'Restore from Backup', Buffer.from('any content'));
+  await user.waitForText('Checking the backup…');
+  await captureScreen('restore');
+}
+
+async function captureRecovery(user, captureScreen) {
+  await user.waitForText('Some records can’t be read');
+  await captureScreen('options', true);
+  await user.tapControl('Start With No Claims');
+  await captureScreen('dialog');
+  await user.tapControl('Cancel');
+  await user.tapControl(/^Recover What Can Be Read/);
+  await user.waitForText('Found');
+  await captureScreen('report', true);
+  await user.tapControl(/^Keep \d+ Claims/);
+  await user.waitForText(/claims recovered$/);
+  await openBackupScreen(user);
+  await captureScreen('kept-file', true);
+}
+
+async function captureDamagedHistory(user, captureScreen) {
+  await user.findControl('Recover').scrollIntoViewIfNeeded();
+  await captureScreen('board');
+  await user.openTab('Claims');
+  await captureScreen('claims');
+  await user.tapControl('Recover');
+  await captureScreen('options');
+}
+
+export const scenes = {
+  backup: { query: 'sample&backupAge=19', runScene: captureBackupAndRestore },
+  'backup-first': { query: '', runScene: captureFirstLaunch },
+  'backup-busy': { query: 'sample&stall=copyToCache', runScene: captureSaveAttempt },
+  'backup-error': { query: 'sample&fail=saveFile&code=diskFull', runScene: captureSaveAttempt },
+  'backup-checking': { query: 'stall=readBytes', runScene: captureCheck },
+  'backup-damaged': { query: 'sample&damage=board', runScene: captureRecovery },
+  'backup-damaged-history': { query: 'sample&damage=history', runScene: captureDamagedHistory },
+};
