@@ -1,29 +1,11 @@
-import { readFile } from 'node:fs/promises';
-
-async function openBackupScreen(user) {
-  await user.openTab('Settings');
-  await user.tapControl(/^Backup and Restore/);
-}
-
-/** Resolves to the content of the file that the control `title` downloads. */
-async function downloadBackup(user, title) {
-  const downloadPromise = user.page.waitForEvent('download');
-  await user.tapControl(title);
-  return readFile(await (await downloadPromise).path());
-}
-
-export async function pickFile(user, title, buffer) {
-  const chooserPromise = user.page.waitForEvent('filechooser');
-  await user.tapControl(title);
-  await (await chooserPromise).setFiles({ name: 'picked', mimeType: 'text/plain', buffer });
-}
+import { downloadFile, openBackupScreen, pickFile } from '../fileActions.mjs';
 
 async function captureBackupAndRestore(user, captureScreen) {
   await user.findControl('Back Up').scrollIntoViewIfNeeded();
   await captureScreen('reminder');
   await user.tapControl('Back Up');
   await captureScreen('due', true);
-  const backup = await downloadBackup(user, 'Share Backup');
+  const backup = await downloadFile(user, 'Share Backup');
   await user.waitForText('Did the file arrive?');
   await captureScreen('arrival');
   await user.tapControl('Yes');

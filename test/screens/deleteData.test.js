@@ -1,5 +1,12 @@
 import { launchApp } from '../support/launchApp.js';
-import { expectNoText, expectText, fillFields, getControl, tapControls } from '../support/user.js';
+import {
+  expectNoText,
+  expectText,
+  fillFields,
+  getControl,
+  navigateBackNatively,
+  tapControls,
+} from '../support/user.js';
 
 describe('Delete all data', () => {
   let app;
@@ -34,6 +41,31 @@ describe('Delete all data', () => {
     app.exportFiles.removeFiles.mockRejectedValue(new Error('EBUSY'));
     await confirmDeletion();
     expect(await app.readClaims()).toHaveLength(1);
+  });
+
+  test('removes the undo copies and the cached backups', async () => {
+    for (const area of ['undo', 'shared']) await app.backupFiles.createFile(area, 'backup.jsonl');
+    await confirmDeletion();
+    expect(app.backupFiles.bytesByUri.size).toBe(0);
+  });
+
+  test('says when the last backup was', () => {
+    expect(getControl('Back Up First, No backup yet')).toBeOnTheScreen();
+  });
+
+  test('is still open after Back Up First', async () => {
+    await tapControls('Back Up First', 'Save Backup', 'Back');
+    expectText('Last backup today · No changes since');
+  });
+
+  test.each([
+    ['the Back button', () => tapControls('Back')],
+    ['the system’s back action', navigateBackNatively],
+  ])('cannot be left by %s while it runs', async (_name, goBack) => {
+    jest.spyOn(app.repository, 'deleteAllData').mockReturnValue(new Promise(() => {}));
+    await confirmDeletion();
+    await goBack();
+    expectText('This can’t be undone.');
   });
 
   test('does not bring back the first-launch note', async () => {

@@ -26,6 +26,12 @@ test('a failing onboarding flag does not block the app', async () => {
   expectText('No claims yet');
 });
 
+test('a failing onboarding flag is logged', async () => {
+  const error = new Error('AsyncStorage is unavailable');
+  const app = await launchApp({ onboardingFlag: { isSet: () => Promise.reject(error) } });
+  expect(app.logError).toHaveBeenCalledWith(error);
+});
+
 test('the splash screen stays while the claims are being read', async () => {
   const app = await launchApp({
     repository: { ...createFakeRepository(), readActiveClaims: createPendingPromise },
@@ -46,6 +52,12 @@ test.each([
   const app = await launchApp({ repository: createFailingRepository('readActiveClaims', code) });
   expectText(title);
   expect(app.hideSplashScreen).toHaveBeenCalled();
+});
+
+test('a start-up error of unknown cause leads to recovery', async () => {
+  await launchApp({ repository: createFailingRepository('readActiveClaims') });
+  await tapControls('Recover or Restore');
+  expectText('Recover What Can Be Read');
 });
 
 test('Try Again opens the Board after a failed read', async () => {
@@ -95,15 +107,27 @@ test('after a failed history load, export waits for Try Again', async () => {
   expect(getControl('Export CSV')).toBeEnabled();
 });
 
-test('a render error leads back to the Board', async () => {
+describe('a render error', () => {
+  const error = new Error('Injected render error');
+  let app;
+
   function FailingDateDialog() {
-    throw new Error('Injected render error');
+    throw error;
   }
-  // React reports the caught error to the console.
-  console.error.mockImplementation(() => {});
-  await launchApp({ claims: [{}], DateDialog: FailingDateDialog });
-  await tapControls('New Claim', 'Delivery date');
-  expectText('Something went wrong');
-  await tapControls('Back to Board');
-  expectText('Nearest deadline');
+
+  beforeEach(async () => {
+    // React reports the caught error to the console.
+    console.error.mockImplementation(() => {});
+    app = await launchApp({ claims: [{}], DateDialog: FailingDateDialog });
+    await tapControls('New Claim', 'Delivery date');
+  });
+
+  test('leads back to the Board', async () => {
+    await tapControls('Back to Board');
+    expectText('Nearest deadline');
+  });
+
+  test('is logged', () => {
+    expect(app.logError).toHaveBeenCalledWith(error);
+  });
 });

@@ -5,6 +5,8 @@ import { DEFAULT_SETTINGS } from '../../src/domain/settings.js';
 import { createFakeFileDependencies } from '../fakes/fakeFiles.js';
 import { createFakeRepository } from '../fakes/fakeRepository.js';
 import { buildTestClaim, generateTestId } from './builders.js';
+import { createPhoneDependencies } from './phone.js';
+import { loadSqlJs } from './sqlJsDatabase.js';
 import { readActivityDetails, readAllClaims, writeClaims } from './storage.js';
 import { advanceTime, tapControls } from './user.js';
 
@@ -72,6 +74,13 @@ export async function launchApp({ claims = [], settings, isOnboarded = true, ...
       await renderApp();
     },
   };
+}
+
+/** As launchApp, on real SQLite with all of its files. `fileBytes` is an existing database. */
+export async function launchOnSqlite({ fileBytes, ...options } = {}) {
+  // Compiling SQLite takes real time, which the fake clock would not wait for.
+  await loadSqlJs();
+  return launchApp({ ...createPhoneDependencies({ fileBytes }), ...options });
 }
 
 /** Launches the app with one claim, and opens its Claim Detail from the Claims tab. */

@@ -2,6 +2,10 @@ import initSqlJs from 'sql.js';
 
 let sqlJsPromise;
 
+export function loadSqlJs() {
+  return (sqlJsPromise ??= initSqlJs());
+}
+
 /**
  * Opens real SQLite behind the expo-sqlite methods that the repository calls. As on a phone,
  * foreign keys start off. `fileBytes` is the content of an existing database file.
@@ -10,7 +14,7 @@ let sqlJsPromise;
  * after the next one reject without running.
  */
 export async function openSqlJsDatabase(fileBytes) {
-  const { Database } = await (sqlJsPromise ??= initSqlJs());
+  const { Database } = await loadSqlJs();
   const connection = new Database(fileBytes && Uint8Array.from(fileBytes));
   const statements = [];
   const failingIndexes = new Set();

@@ -35,15 +35,13 @@ export default function useBackupDelivery() {
   async function saveToDirectory() {
     const directoryUri = await actions.pickBackupDirectory();
     if (!directoryUri) return;
-    await runTask(async (onProgress) => {
-      const backup = await actions.saveBackup(directoryUri, onProgress);
-      await recordBackup(backup, 'Backup saved and checked');
-    });
+    const backup = await runTask((onProgress) => actions.saveBackup(directoryUri, onProgress));
+    if (backup) await recordBackup(backup, 'Backup saved and checked');
   }
 
-  async function shareAndAsk(onProgress) {
-    const backup = await actions.prepareBackup(onProgress);
-    onProgress(1);
+  async function shareAndAsk() {
+    const backup = await runTask(actions.prepareBackup);
+    if (!backup) return;
     await actions.shareBackup(backup);
     if (await requestConfirmation(ARRIVAL_DIALOG))
       await recordBackup(backup, 'Backup date updated');
@@ -54,6 +52,6 @@ export default function useBackupDelivery() {
     isBusy,
     cancelBackup: cancelTask,
     saveBackup: () => runAction(saveToDirectory),
-    shareBackup: () => runAction(() => runTask(shareAndAsk)),
+    shareBackup: () => runAction(shareAndAsk),
   };
 }

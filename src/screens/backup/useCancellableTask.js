@@ -3,8 +3,8 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 class CancellationError extends Error {}
 
 /**
- * `runTask(task)` calls `task(onProgress)`, and `percent` is null unless it is running. After
- * `cancelTask()`, another run or unmounting, `onProgress` throws, and `runTask` then resolves.
+ * `runTask(task)` resolves as `task(onProgress)` does, and `percent` is null unless it is running.
+ * After `cancelTask()`, another run or unmounting, `onProgress` throws and `runTask` resolves to null.
  */
 export default function useCancellableTask() {
   const [percent, setPercent] = useState(null);
@@ -26,9 +26,12 @@ export default function useCancellableTask() {
       currentTaskRef.current = onProgress;
       setPercent(0);
       try {
-        await task(onProgress);
+        const result = await task(onProgress);
+        onProgress(1);
+        return result;
       } catch (error) {
-        if (!(error instanceof CancellationError)) throw error;
+        if (error instanceof CancellationError) return null;
+        throw error;
       } finally {
         if (currentTaskRef.current === onProgress) cancelTask();
       }

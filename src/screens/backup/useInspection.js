@@ -16,10 +16,13 @@ export default function useInspection(inspect) {
 
   useEffect(() => {
     const finish = (fields) => setOutcome({ ...fields, inspect, attemptCount });
-    runTask(async (onProgress) => finish({ result: await inspect(onProgress) })).catch((error) => {
-      logError(error);
-      finish({ error });
-    });
+    runTask(inspect).then(
+      (result) => result && finish({ result }),
+      (error) => {
+        logError(error);
+        finish({ error });
+      },
+    );
   }, [inspect, attemptCount, runTask, logError]);
 
   useEffect(

@@ -16,6 +16,7 @@ export default function useReplacement() {
   async function runReplacement(task, successMessage) {
     dismissToast();
     try {
+      // The message is inside the task, because success unmounts the screen that runs it.
       await runTask(async (onProgress) => {
         await task(onProgress);
         reportSuccess(successMessage);
