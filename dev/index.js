@@ -24,6 +24,12 @@ const databaseFiles = createDatabaseFiles(createBrowserDatabaseDirectory(sample)
 
 if (parameters.has('fontScale')) emulateFontScale(Number(parameters.get('fontScale')));
 
+// The errors that `?damage=` causes are expected, and are marked as those of `?fail=` are.
+function logDamageError(error) {
+  const isInjected = error.code === 'corrupt';
+  logError(isInjected ? new Error(`Injected fault: ${error.message}`, { cause: error }) : error);
+}
+
 const dependencies = injectFaults(parameters, {
   repository: createSqliteRepository(databaseFiles.openLiveDatabase),
   databaseFiles,
@@ -32,7 +38,7 @@ const dependencies = injectFaults(parameters, {
   generateId: randomUUID,
   getCurrentTime: () => new Date(),
   decimalSeparator: getDecimalSeparator(),
-  logError,
+  logError: parameters.has('damage') ? logDamageError : logError,
   onboardingFlag: sample ? { isSet: async () => true } : onboardingFlag,
   copyText,
   shareText,

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/display/AppText.js';
 import SectionCard from '../../components/layout/SectionCard.js';
 import { useToday } from '../../context/TodayContext.js';
@@ -18,20 +18,22 @@ export default function LastBackupCard({ lastBackup }) {
   const { lastBackupAt } = lastBackup.backupState;
   const tone = getTone(lastBackup);
   return (
-    <SectionCard edgeTone={tone} style={styles.card}>
-      <AppText variant="overline">Last backup</AppText>
-      <AppText variant="countdown" color={tones[tone].emphasis}>
-        {lastBackupAt ? describeAge(lastBackupAt, today).replace('today', 'Today') : 'None yet'}
-      </AppText>
-      <AppText variant="caption">
-        {lastBackupAt
-          ? joinText([formatBackupTime(lastBackupAt), lastBackup.changeText])
-          : 'Save or share one, so that a lost phone doesn’t lose your claims.'}
-      </AppText>
+    <SectionCard edgeTone={tone}>
+      <View accessible tabIndex={0} style={styles.text}>
+        <AppText variant="overline">Last backup</AppText>
+        <AppText variant="countdown" color={tones[tone].emphasis}>
+          {lastBackupAt ? describeAge(lastBackupAt, today).replace('today', 'Today') : 'None yet'}
+        </AppText>
+        <AppText variant="caption">
+          {lastBackupAt
+            ? joinText([formatBackupTime(lastBackupAt), lastBackup.changeText])
+            : 'Save or share one, so that a lost phone doesn’t lose your claims.'}
+        </AppText>
+      </View>
     </SectionCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xxs },
+  text: { gap: spacing.xxs },
 });
