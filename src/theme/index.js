@@ -80,9 +80,10 @@ export const typography = {
   },
 };
 
-/** Text in a bar, and figures that must stay on one line, follow the system font scale this far. */
+/** Titles, text in a bar and figures that must stay on one line follow the system font scale this far. */
 export const maxFontScaleByVariant = {
   countdown: 1.3,
+  title: 1.6,
   metric: 1.3,
   compactMetric: 1.2,
   barLargeTitle: 1.3,

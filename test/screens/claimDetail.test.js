@@ -206,7 +206,8 @@ test('an archived claim can be found and unarchived', async () => {
 test('the Delete question names the claim', async () => {
   await launchClaimDetail();
   await tapControls('Delete');
-  expectText('Delete Northline Freight, PRO 0482-771936?');
+  expectText('Delete the Northline Freight claim?');
+  expectText(/^PRO 0482-771936 · Draft\s+Created Jan 4/);
 });
 
 test('cancelling Delete keeps the claim', async () => {

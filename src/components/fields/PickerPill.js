@@ -2,15 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme/index.js';
 import AppText from '../display/AppText.js';
 import Icon from '../display/Icon.js';
+import useIsLargeText from '../layout/useIsLargeText.js';
 import OptionPicker from './OptionPicker.js';
 
 /** A compact picker outside a form. `isActive` marks a value that is not the default. */
 export default function PickerPill({ prefix = '', isActive = false, ...pickerProps }) {
+  const isLargeText = useIsLargeText();
   const color = isActive ? colors.primary : colors.text;
   return (
     <OptionPicker {...pickerProps}>
       <View style={[styles.pill, isActive && styles.activePill]}>
-        <AppText variant="label" color={color}>
+        <AppText variant={isLargeText ? 'barDetail' : 'label'} color={color}>
           {prefix + pickerProps.options[pickerProps.value]}
         </AppText>
         <Icon name="chevron-down" size={15} color={color} />

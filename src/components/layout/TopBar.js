@@ -19,7 +19,8 @@ export default function TopBar({ title, isLarge = false, leading, trailing }) {
           role="heading"
           variant={isLarge ? 'barLargeTitle' : 'barTitle'}
           color={colors.inverseText}
-          numberOfLines={1}
+          numberOfLines={isLarge ? 1 : 2}
+          isCentered={!isLarge}
         >
           {title}
         </AppText>

@@ -10,15 +10,16 @@ import { formatReference } from '../../domain/claim.js';
 import { STATUS_LABELS } from '../../domain/status.js';
 import { spacing } from '../../theme/index.js';
 import { formatDateTime } from '../../utils/calendarDate.js';
-import { truncateName } from '../../utils/text.js';
+import { joinText, truncateName } from '../../utils/text.js';
 import useGuardedAction from '../shared/forms/useGuardedAction.js';
 
 /** The status and the creation time tell a duplicate from its original. */
 function buildDeleteDialog(claim, today) {
+  const facts = joinText([truncateName(formatReference(claim)), STATUS_LABELS[claim.status]]);
   return {
     icon: 'trash-outline',
-    title: `Delete ${truncateName(claim.carrier)}, ${truncateName(formatReference(claim))}?`,
-    message: `${STATUS_LABELS[claim.status]} claim, created ${formatDateTime(claim.createdAt, today)}. Its lines, evidence and activity are deleted too. This can’t be undone.`,
+    title: `Delete the ${truncateName(claim.carrier)} claim?`,
+    message: `${facts}\nCreated ${formatDateTime(claim.createdAt, today)}\n\nIts lines, evidence and activity are deleted too. This can’t be undone.`,
     confirmTitle: 'Delete Claim',
   };
 }

@@ -5,6 +5,7 @@ import AppText from '../../components/display/AppText.js';
 import Metric from '../../components/display/Metric.js';
 import ToneChip from '../../components/display/ToneChip.js';
 import CardBand from '../../components/layout/CardBand.js';
+import LabeledValue from '../../components/layout/LabeledValue.js';
 import SectionCard from '../../components/layout/SectionCard.js';
 import WrapRow from '../../components/layout/WrapRow.js';
 import memoizeShallow from '../../components/memoizeShallow.js';
@@ -70,7 +71,10 @@ function HeaderCard({ claim }) {
   return (
     <SectionCard isFlush>
       <View style={styles.summary}>
-        <WrapRow isSpread rowGap={0} style={styles.titleRow}>
+        <LabeledValue
+          value={<StatusControl claimId={claim.id} status={claim.status} />}
+          style={styles.titleRow}
+        >
           <CopyTarget
             name="Carrier"
             text={claim.carrier}
@@ -82,8 +86,7 @@ function HeaderCard({ claim }) {
             </AppText>
             <AppText variant="caption">{typeText}</AppText>
           </CopyTarget>
-          <StatusControl claimId={claim.id} status={claim.status} />
-        </WrapRow>
+        </LabeledValue>
         <WrapRow gap={0} rowGap={spacing.sm} style={styles.metrics}>
           <EstimateControl claim={claim} />
           <StageMetric claim={claim} style={styles.metric} />
@@ -103,7 +106,7 @@ export default memoizeShallow(HeaderCard);
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
   titleRow: { alignItems: 'flex-start' },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', paddingTop: spacing.xs },
+  title: { paddingTop: spacing.xs },
   metrics: { marginTop: spacing.xs },
-  metric: { minWidth: '50%', maxWidth: '100%', paddingRight: spacing.xs },
+  metric: { minWidth: '50%', maxWidth: '100%', paddingRight: spacing.sm },
 });

@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/display/AppText.js';
 import useAnnouncement from '../../components/feedback/useAnnouncement.js';
+import useIsLargeText from '../../components/layout/useIsLargeText.js';
 import WrapRow from '../../components/layout/WrapRow.js';
 import useNumberFormat from '../../context/useNumberFormat.js';
-import { spacing } from '../../theme/index.js';
+import { colors, spacing } from '../../theme/index.js';
 import { joinText } from '../../utils/text.js';
-
-// Larger text would push the first row off a small screen.
-const MAX_FONT_SCALE = 1.3;
 
 export default function ListTotals({ claimCount, archivedCount, valueMinor, isAnnounced }) {
   const { formatMoney, formatQuantity, formatCount } = useNumberFormat();
+  // A bar's text has a scale limit; a caption would push the first row off a small screen.
+  const variant = useIsLargeText() ? 'barDetail' : 'caption';
   const countText = joinText(
     [
       formatCount(claimCount, 'claim'),
@@ -23,12 +23,12 @@ export default function ListTotals({ claimCount, archivedCount, valueMinor, isAn
   return (
     <WrapRow isSpread rowGap={0} style={styles.totals}>
       <View {...liveRegionProps} style={styles.count}>
-        <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText variant={variant} color={colors.secondaryText}>
           {countText}
         </AppText>
       </View>
       {claimCount > 0 && (
-        <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.value}>
+        <AppText variant={variant} color={colors.secondaryText} style={styles.value}>
           {`${formatMoney(valueMinor)} estimated`}
         </AppText>
       )}

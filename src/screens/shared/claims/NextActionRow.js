@@ -4,6 +4,7 @@ import TouchTarget from '../../../components/buttons/TouchTarget.js';
 import AppText from '../../../components/display/AppText.js';
 import DateBadge from '../../../components/display/DateBadge.js';
 import Icon from '../../../components/display/Icon.js';
+import useIsLargeText from '../../../components/layout/useIsLargeText.js';
 import ListRow from '../../../components/lists/ListRow.js';
 import { useToday } from '../../../context/TodayContext.js';
 import { formatReference, getNextActionText } from '../../../domain/claim.js';
@@ -13,13 +14,15 @@ import { colors, radii, spacing } from '../../../theme/index.js';
 /** The check button opens Log Update with the action done. `isClaimNamed` adds carrier and number. */
 export default function NextActionRow({ claim, isClaimNamed = false, onPress }) {
   const navigation = useNavigation();
+  // With large text the badge would leave no room for a word; the caption also gives the day.
+  const isLargeText = useIsLargeText();
   const title = getNextActionText(claim);
   const { text, isLate } = describeActionDate(claim, useToday());
 
   return (
     <View style={styles.row}>
       <ListRow
-        leading={<DateBadge date={claim.nextActionDate} isLate={isLate} />}
+        leading={!isLargeText && <DateBadge date={claim.nextActionDate} isLate={isLate} />}
         title={title}
         onPress={onPress}
         style={styles.action}

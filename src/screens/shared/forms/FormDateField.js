@@ -50,6 +50,8 @@ export default function FormDateField({
     setIsOpen(false);
     if (date === field.value) return;
     field.onChange(date);
+    // The new date can bring an error or a warning, which must be seen before Save.
+    scrollIntoView(frameRef.current);
     onChanged?.(date);
   }
 
