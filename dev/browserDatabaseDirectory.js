@@ -4,6 +4,20 @@ import { randomUUID } from 'expo-crypto';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { downloadFile } from './browserSharing.js';
 
+/**
+ * In a browser, `runAsync` replaces SQLite's error with "Error finalizing statement". This restores
+ * the message that a phone gives, from which the app tells a broken constraint from a failed write.
+ */
+function preserveWriteErrors(database) {
+  database.runAsync = async (sql, parameters = []) => {
+    const statement = await database.prepareAsync(sql);
+    const [execution] = await Promise.allSettled([statement.executeAsync(parameters)]);
+    const [finalization] = await Promise.allSettled([statement.finalizeAsync()]);
+    const error = execution.reason ?? finalization.reason;
+    if (error) throw error;
+  };
+}
+
 /** Each `sample` has its own directory, which is filled once and keeps later edits. */
 export function createBrowserDatabaseDirectory(sample) {
   const indexKey = `databases:${sample?.name ?? 'own'}`;
@@ -14,6 +28,7 @@ export function createBrowserDatabaseDirectory(sample) {
   async function openDatabase(name) {
     storedNames[name] ??= `${randomUUID()}.db`;
     const database = await openDatabaseAsync(storedNames[name], { useNewConnection: true });
+    preserveWriteErrors(database);
     if (shouldFill) await sample.fillDatabase(database);
     shouldFill = false;
     saveIndex();

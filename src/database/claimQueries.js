@@ -1,5 +1,6 @@
 // Selects the active claims and the history. The conditions restate `isActive` of the domain, so
 // that start-up reads no other claim; the repository's contract test compares the two.
+import { splitByRowCount } from '../utils/records.js';
 import { readClaimRows, readClaimRowsById } from './claimRows.js';
 import { buildPlaceholders, CHILD_TABLES } from './tables.js';
 
@@ -40,13 +41,8 @@ export async function readHistoryClaims(database, activeStatuses, batchOptions) 
      WHERE id > ? AND ${buildHistoryCondition(activeStatuses)} ORDER BY id LIMIT ?`,
     [afterId, ...activeStatuses, limit],
   );
-  const claimIds = [];
-  let totalRowCount = 0;
-  for (const { id, rowCount } of candidates) {
-    if (totalRowCount >= maxRowCount) break;
-    claimIds.push(id);
-    totalRowCount += rowCount;
-  }
+  const [batch = []] = splitByRowCount(candidates, ({ rowCount }) => rowCount, maxRowCount);
+  const claimIds = batch.map(({ id }) => id);
   return readClaimRowsById(database, claimIds);
 }
 

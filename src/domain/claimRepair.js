@@ -2,21 +2,28 @@ import { createActivityEntry } from './activity.js';
 import { getNextSortOrder } from './childRecords.js';
 import { applyPhotoRequirement, createDefaultEvidence } from './evidence.js';
 import { isReady } from './readiness.js';
-import { CHECK_BY_CHILD_ARRAY, findInvalidClaimField } from './storedRecords.js';
-
-const CLEARABLE_FIELD_NAMES = [
-  'shipDate',
-  'discoveredDate',
-  'nextActionDate',
-  'filedAt',
-  'estimatedValueOverrideMinor',
-  'amountReceivedMinor',
-];
+import { isClosed } from './status.js';
+import { CHECK_BY_CHILD_ARRAY, findInvalidClaimField, isDateTime } from './storedRecords.js';
 
 const REPAIR_EVENT = {
   kind: 'edit',
   detail: 'Recovered from a damaged file. Check its dates, lines, charges and evidence.',
 };
+
+/** Returns the value that each repairable field takes in place of an invalid one. */
+function buildFallbackValues(claim, now) {
+  const lastChangeAt = isDateTime(claim.updatedAt) ? claim.updatedAt : now;
+  return {
+    shipDate: null,
+    discoveredDate: null,
+    nextActionDate: null,
+    createdAt: lastChangeAt,
+    filedAt: null,
+    closedAt: isClosed(claim) ? lastChangeAt : null,
+    estimatedValueOverrideMinor: null,
+    amountReceivedMinor: null,
+  };
+}
 
 /**
  * Drops the invalid child records and optional values of `claim`, and adds its missing default
@@ -35,9 +42,10 @@ export function repairClaim(claim, context) {
   }
 
   const repairedClaim = applyPhotoRequirement(validClaim);
+  const fallbackValues = buildFallbackValues(claim, context.now);
   let fieldName = findInvalidClaimField(repairedClaim);
-  while (CLEARABLE_FIELD_NAMES.includes(fieldName)) {
-    repairedClaim[fieldName] = null;
+  while (fieldName in fallbackValues) {
+    repairedClaim[fieldName] = fallbackValues[fieldName];
     fieldName = findInvalidClaimField(repairedClaim);
   }
   if (fieldName) return null;

@@ -8,7 +8,7 @@ import { CLAIM_TYPE_LABELS } from './claim.js';
 import { createDefaultEvidence, EVIDENCE_STATE_LABELS } from './evidence.js';
 import { MAX_UNIT_VALUE_MINOR } from './limits.js';
 import { CONDITION_LABELS, isLineTotalOverLimit } from './lineItems.js';
-import { STATUS_LABELS } from './status.js';
+import { isClosed, STATUS_LABELS } from './status.js';
 
 // The year has no range. February 29 passes in any year, and is displayed as March 1 if need be.
 const MONTH_DAY_SOURCE =
@@ -36,7 +36,8 @@ function allowKeys(labelByKey) {
 /** Returns a function that gives the name of a record's first invalid field, or null. */
 function createFieldValidator(checkByField) {
   const checks = Object.entries(checkByField).map(([name, isValid]) => ({ name, isValid }));
-  return (record) => checks.find(({ name, isValid }) => !isValid(record[name]))?.name ?? null;
+  return (record) =>
+    checks.find(({ name, isValid }) => !isValid(record[name], record))?.name ?? null;
 }
 
 const isCondition = allowKeys(CONDITION_LABELS);
@@ -76,9 +77,10 @@ export const findInvalidClaimField = createFieldValidator({
   createdAt: isDateTime,
   updatedAt: isDateTime,
   filedAt: allowNull(isDateTime),
-  closedAt: allowNull(isDateTime),
+  closedAt: (value, claim) => (isClosed(claim) ? isDateTime(value) : value === null),
   estimatedValueOverrideMinor: allowNull(isAmount),
-  amountReceivedMinor: allowNull(isAmount),
+  amountReceivedMinor: (value, { status }) =>
+    value === null || (status === 'paid' && isAmount(value)),
   lineItems: (items) => items.every(CHECK_BY_CHILD_ARRAY.lineItems) && !isLineTotalOverLimit(items),
   evidenceItems: (items) =>
     items.every(CHECK_BY_CHILD_ARRAY.evidenceItems) && hasDefaultEvidence(items),

@@ -1,13 +1,15 @@
 import { prepareClaimCaches } from '../domain/claimCaches.js';
 import { ACTIVE_STATUSES, isActive } from '../domain/status.js';
 import { yieldToEventLoop } from '../utils/async.js';
-import { splitIntoChunks } from '../utils/records.js';
+import { splitByRowCount } from '../utils/records.js';
 import { catchCorruption } from '../utils/storageError.js';
 import { assertValidClaim, assertValidEntry, readStartupData } from './validatedReads.js';
 
 export const HISTORY_BATCH_SIZE = 100;
 // Shortens the batches of claims that have many lines, so that no batch is a long task.
-const HISTORY_BATCH_ROW_COUNT = 1500;
+const ROWS_PER_TASK = 1500;
+
+const countChildRows = ({ lineItems, evidenceItems }) => lineItems.length + evidenceItems.length;
 
 export function createLoadActions({ store, repository, enqueueAction, logError, reportDamage }) {
   let historyLoad = null;
@@ -16,7 +18,7 @@ export function createLoadActions({ store, repository, enqueueAction, logError, 
     const claims = await repository.readHistoryClaims(ACTIVE_STATUSES, {
       afterId,
       limit: HISTORY_BATCH_SIZE,
-      maxRowCount: HISTORY_BATCH_ROW_COUNT,
+      maxRowCount: ROWS_PER_TASK,
     });
     return { claims: claims.map(assertValidClaim), lastId: claims[claims.length - 1]?.id };
   }
@@ -115,7 +117,8 @@ export function createLoadActions({ store, repository, enqueueAction, logError, 
 
     /** Fills the active claims' caches over many short tasks, ahead of the first search or sort. */
     async prepareActiveClaims() {
-      for (const claims of splitIntoChunks(store.getState().activeClaims, HISTORY_BATCH_SIZE)) {
+      const { activeClaims } = store.getState();
+      for (const claims of splitByRowCount(activeClaims, countChildRows, ROWS_PER_TASK)) {
         await yieldToEventLoop();
         prepareClaimCaches(claims);
       }

@@ -1,22 +1,8 @@
 import { encodeCsvBody } from '../domain/export.js';
 import { yieldToEventLoop } from '../utils/async.js';
+import { splitByRowCount } from '../utils/records.js';
 
 const ROWS_PER_TASK = 200;
-
-/** A chunk ends with the claim that brings it to ROWS_PER_TASK rows. */
-function splitByRowCount(claims, countRows) {
-  const chunks = [];
-  let rowCount = ROWS_PER_TASK;
-  for (const claim of claims) {
-    if (rowCount >= ROWS_PER_TASK) {
-      chunks.push([]);
-      rowCount = 0;
-    }
-    chunks.at(-1).push(claim);
-    rowCount += countRows(claim);
-  }
-  return chunks;
-}
 
 /**
  * Passes a CSV file's text to `appendText` over many short tasks, so that the app stays responsive
@@ -25,7 +11,7 @@ function splitByRowCount(claims, countRows) {
 export async function writeCsvInChunks(appendText, job) {
   const { format, claims, settings, today, isCancelled = () => false } = job;
   await appendText(format.header);
-  for (const chunk of splitByRowCount(claims, format.countRows)) {
+  for (const chunk of splitByRowCount(claims, format.countRows, ROWS_PER_TASK)) {
     await yieldToEventLoop();
     if (isCancelled()) return;
     await appendText(encodeCsvBody(format, chunk, settings, today));

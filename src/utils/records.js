@@ -45,6 +45,21 @@ export function splitIntoChunks(items, chunkSize) {
   );
 }
 
+/** A chunk ends with the item whose `countRows(item)` brings it to `maxRowCount` rows. */
+export function splitByRowCount(items, countRows, maxRowCount) {
+  const chunks = [];
+  let rowCount = maxRowCount;
+  for (const item of items) {
+    if (rowCount >= maxRowCount) {
+      chunks.push([]);
+      rowCount = 0;
+    }
+    chunks.at(-1).push(item);
+    rowCount += countRows(item);
+  }
+  return chunks;
+}
+
 /** Caches `computeValue(record)` by the identity of `record`, which must be immutable. */
 export function memoizeByIdentity(computeValue) {
   const valueByRecord = new WeakMap();

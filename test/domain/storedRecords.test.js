@@ -49,9 +49,12 @@ describe('a stored claim', () => {
     { createdAt: null },
     { updatedAt: TODAY },
     { filedAt: 'yesterday' },
-    { closedAt: '2027-01-10T25:00:00.000Z' },
+    { closedAt: '2027-01-10T25:00:00.000Z', status: 'paid' },
     { estimatedValueOverrideMinor: -1 },
-    { amountReceivedMinor: 2 ** 53 },
+    { closedAt: null, status: 'paid' },
+    { closedAt: NOW, status: 'filed' },
+    { amountReceivedMinor: 2 ** 53, status: 'paid', closedAt: NOW },
+    { amountReceivedMinor: 100, status: 'denied', closedAt: NOW },
   ])('with %j is invalid', (fields) => {
     expect(findInvalidClaimField({ ...claim, ...fields })).toBe(Object.keys(fields)[0]);
   });

@@ -144,6 +144,12 @@ describe('Recover', () => {
     expect((await readAllClaims(phone.repository))[1].filedAt).toBeNull();
   });
 
+  test('takes a lost closing date from the last change', async () => {
+    const phone = await startEdited("UPDATE claims SET closed_at = NULL WHERE status = 'paid'");
+    await recoverAll(phone);
+    expect((await readAllClaims(phone.repository))[1].closedAt).toBe(paidClaim.updatedAt);
+  });
+
   test('gives a claim whose evidence is unreadable a new checklist', async () => {
     const phone = await startZeroed('evidence_items');
     await recoverAll(phone);

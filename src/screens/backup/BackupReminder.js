@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   },
   text: { flexShrink: 1 },
   strong: { fontWeight: '700' },
-  actions: { flexDirection: 'row', gap: spacing.xs, marginLeft: 'auto' },
+  actions: { flexDirection: 'row', gap: spacing.md, marginLeft: 'auto' },
 });

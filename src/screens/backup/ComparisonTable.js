@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/display/AppText.js';
 import SectionCard from '../../components/layout/SectionCard.js';
 import RowGroup from '../../components/lists/RowGroup.js';
@@ -7,15 +7,13 @@ import useNumberFormat from '../../context/useNumberFormat.js';
 import { spacing } from '../../theme/index.js';
 import { convertToCalendarDate, formatDate } from '../../utils/calendarDate.js';
 
-// Below this width, in points at normal text size, a row's label moves above its two values.
-const MIN_THREE_COLUMN_WIDTH = 360;
-
-/** Each side is `{ claimCount, lastChangeAt, settings }`. `phone` is null if it is unreadable. */
-export default function ComparisonTable({ backup, phone }) {
+/**
+ * Each side is `{ claimCount, lastChangeAt, settings }`. `phone` is null if it is unreadable.
+ * `isStacked` puts a row's label above its two values.
+ */
+export default function ComparisonTable({ backup, phone, isStacked }) {
   const { formatQuantity } = useNumberFormat();
-  const { width, fontScale } = useWindowDimensions();
   const today = useToday();
-  const isStacked = width / fontScale < MIN_THREE_COLUMN_WIDTH;
 
   function formatLastChange({ lastChangeAt }) {
     if (!lastChangeAt) return 'None';

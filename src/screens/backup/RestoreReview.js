@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import Icon from '../../components/display/Icon.js';
 import NoticeBanner from '../../components/feedback/NoticeBanner.js';
 import SectionCard from '../../components/layout/SectionCard.js';
@@ -8,6 +9,9 @@ import { colors } from '../../theme/index.js';
 import { joinText } from '../../utils/text.js';
 import ComparisonTable from './ComparisonTable.js';
 import formatBackupTime from './formatBackupTime.js';
+
+// In points at normal text size. A narrower screen scrolls, so there the warning precedes the table.
+const MIN_FULL_WIDTH = 360;
 
 const REPLACEMENT_TITLE = 'Restoring replaces everything on this phone.';
 
@@ -42,6 +46,9 @@ function describeEffect(phone, formatCount) {
 /** What a checked backup holds, beside what it would replace. */
 export default function RestoreReview({ inspection: { createdAt, backup, phone } }) {
   const { formatCount } = useNumberFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_FULL_WIDTH;
+  const warning = <NoticeBanner {...describeEffect(phone, formatCount)} />;
   return (
     <>
       <SectionCard isFlush>
@@ -51,8 +58,9 @@ export default function RestoreReview({ inspection: { createdAt, backup, phone }
           subtitle={joinText([formatBackupTime(createdAt), backup.settings.companyName])}
         />
       </SectionCard>
-      <ComparisonTable backup={backup} phone={phone} />
-      <NoticeBanner {...describeEffect(phone, formatCount)} />
+      {isNarrow && warning}
+      <ComparisonTable backup={backup} phone={phone} isStacked={isNarrow} />
+      {!isNarrow && warning}
     </>
   );
 }

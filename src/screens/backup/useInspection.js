@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useDependencies } from '../../context/DependenciesContext.js';
 import { useActions } from '../../context/StoreContext.js';
+import { describeRefusal } from './failureMessages.js';
 import useCancellableTask from './useCancellableTask.js';
 
 /**
@@ -19,7 +20,8 @@ export default function useInspection(inspect) {
     runTask(inspect).then(
       (result) => result && finish({ result }),
       (error) => {
-        logError(error);
+        // A refusal is an answer and not a failure, but only the log can name an invalid record.
+        if (!describeRefusal(error) || error.code === 'invalidRecord') logError(error);
         finish({ error });
       },
     );

@@ -54,7 +54,7 @@ export default function DeleteDataScreen({ navigation }) {
         <NoticeBanner
           tone="danger"
           title="This can’t be undone."
-          message="Every claim and setting is removed from this phone, and so are Dockslip’s undo copies, damaged files and exports. Backups that you saved or sent are kept."
+          message="Every claim, setting, undo copy and damaged file is removed from this phone. Backups that you saved or sent are kept."
         />
         <SectionCard isFlush>
           <ListRow

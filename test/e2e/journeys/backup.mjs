@@ -73,3 +73,9 @@ testJourney(
     assert.ok(content.equals(await downloadFile(user, /^Share the Damaged File/)));
   },
 );
+
+testJourney('a backup with a changed id is refused as changed', 'sample', async (user) => {
+  const text = (await saveBackup(user)).toString();
+  await pickFile(user, /^Restore from Backup/, Buffer.from(text.replace(/\[\["\w/, '[["x')));
+  await user.waitForText('This backup has been changed');
+});
