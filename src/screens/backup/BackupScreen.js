@@ -35,7 +35,7 @@ export default function BackupScreen() {
         <ActionButton
           title="Save Backup"
           icon="save-outline"
-          isBusy={isBusy}
+          disabled={isBusy}
           onPress={saveBackup}
         />
       </ButtonRow>
