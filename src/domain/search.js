@@ -39,6 +39,8 @@ function selectEntries(searchIndex, query) {
     (entries, { isFoundIn }) => entries.filter(isFoundIn),
     searchIndex,
   );
+  if (wordMatches.length === 0) return numberMatches;
+
   const matches = new Set(wordMatches.concat(numberMatches));
   return searchIndex.filter((entry) => matches.has(entry));
 }

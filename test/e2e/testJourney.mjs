@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
 import { after, before, test } from 'node:test';
 import { startPreview } from '../../scripts/browser.mjs';
 import { openAuditedPage } from './auditedDriver.mjs';
@@ -28,9 +27,3 @@ export function testJourney(name, query, runJourney) {
 
 export const waitForEstimate = (user, text) =>
   user.findControl(`Estimated value: ${text}`).waitFor();
-
-export async function downloadFile(user, buttonTitle) {
-  const downloadPromise = user.page.waitForEvent('download');
-  await user.tapControl(buttonTitle);
-  return readFile(await (await downloadPromise).path());
-}

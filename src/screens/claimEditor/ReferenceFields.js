@@ -4,7 +4,7 @@ import FormTextField, { IDENTIFIER_INPUT_PROPS } from '../../components/fields/F
 import { STATUS_LABELS } from '../../domain/status.js';
 import { findClaimWithSamePro } from '../../domain/suggestions.js';
 import { formatDate } from '../../utils/calendarDate.js';
-import { joinText } from '../../utils/text.js';
+import { joinText, truncateName } from '../../utils/text.js';
 
 function DuplicateProWarning({ form, suggestionIndex, claimId }) {
   const [carrier, proNumber] = useWatch({ control: form.control, name: ['carrier', 'proNumber'] });
@@ -12,7 +12,11 @@ function DuplicateProWarning({ form, suggestionIndex, claimId }) {
   if (!otherClaim) return null;
 
   const name = joinText(
-    [otherClaim.carrier, otherClaim.vendor, `delivered ${formatDate(otherClaim.deliveryDate)}`],
+    [
+      truncateName(otherClaim.carrier),
+      truncateName(otherClaim.vendor),
+      `delivered ${formatDate(otherClaim.deliveryDate)}`,
+    ],
     ', ',
   );
   return (

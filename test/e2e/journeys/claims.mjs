@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { parse } from 'csv-parse/sync';
-import { downloadFile, testJourney, waitForEstimate } from '../testJourney.mjs';
+import { downloadFile } from '../../../scripts/fileActions.mjs';
+import { testJourney, waitForEstimate } from '../testJourney.mjs';
 
 async function typeQuery(user, query) {
   await user.findField('Search').fill('');

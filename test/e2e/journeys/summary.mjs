@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { parse } from 'csv-parse/sync';
-import { downloadFile, testJourney } from '../testJourney.mjs';
+import { downloadFile } from '../../../scripts/fileActions.mjs';
+import { testJourney } from '../testJourney.mjs';
 
 async function copySummary(user) {
   await user.tapControl('Copy');
