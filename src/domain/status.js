@@ -37,6 +37,11 @@ export function hasNextAction(claim) {
   return Boolean(claim.nextAction || claim.nextActionDate);
 }
 
+/** A paid or withdrawn claim from version 1.0 may still have a next action, which can be cleared. */
+export function canEditNextAction(claim) {
+  return canFollowUp(claim) || hasNextAction(claim);
+}
+
 export function isOpen(claim) {
   return !claim.archived && OPEN_STATUSES.includes(claim.status);
 }

@@ -16,7 +16,7 @@ export default function TextButton({
   return (
     <TouchTarget label={label} style={[styles.button, style]} {...props}>
       {icon && <Icon name={icon} size={18} color={color} />}
-      <AppText variant={variant} color={color}>
+      <AppText variant={variant} color={color} isCentered={!icon}>
         {title}
       </AppText>
     </TouchTarget>

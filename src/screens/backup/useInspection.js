@@ -16,13 +16,13 @@ export default function useInspection(inspect) {
   const [outcome, setOutcome] = useState({});
 
   useEffect(() => {
-    const finish = (fields) => setOutcome({ ...fields, inspect, attemptCount });
+    const storeOutcome = (fields) => setOutcome({ ...fields, inspect, attemptCount });
     runTask(inspect).then(
-      (result) => result && finish({ result }),
+      (result) => result && storeOutcome({ result }),
       (error) => {
         // A refusal is an answer and not a failure, but only the log can name an invalid record.
         if (!describeRefusal(error) || error.code === 'invalidRecord') logError(error);
-        finish({ error });
+        storeOutcome({ error });
       },
     );
   }, [inspect, attemptCount, runTask, logError]);

@@ -4,7 +4,7 @@ import FormTextField from '../../components/fields/FormTextField.js';
 import TitledSection from '../../components/layout/TitledSection.js';
 import { useAllClaims } from '../../context/StoreContext.js';
 import { CLAIM_TYPE_LABELS } from '../../domain/claim.js';
-import { canFollowUp, hasNextAction } from '../../domain/status.js';
+import { canEditNextAction } from '../../domain/status.js';
 import { buildSuggestionIndex } from '../../domain/suggestions.js';
 import NextActionFields from '../shared/forms/NextActionFields.js';
 import CarrierField from './CarrierField.js';
@@ -19,7 +19,7 @@ function ClaimFields({ form, savedClaim }) {
   const claims = useAllClaims();
   const suggestionIndex = useMemo(() => buildSuggestionIndex(claims), [claims]);
   const suggestionProps = { form, suggestionIndex };
-  const hasNextActionFields = !savedClaim || canFollowUp(savedClaim) || hasNextAction(savedClaim);
+  const hasNextActionFields = !savedClaim || canEditNextAction(savedClaim);
 
   return (
     <>

@@ -43,7 +43,14 @@ export default function DateFields({ form }) {
           label="Delivery date"
           isRequired
           onChanged={handleDeliveryChanged}
-        />
+        >
+          {isDeliveryInRange && deliveryDate > today && (
+            <FieldMessage
+              tone="warning"
+              message="This delivery date is in the future. You can still save."
+            />
+          )}
+        </FormDateField>
         <FormDateField
           form={form}
           name="dueDate"
@@ -52,12 +59,6 @@ export default function DateFields({ form }) {
           onChanged={() => form.trigger('dueDate')}
         />
       </ColumnRow>
-      {isDeliveryInRange && deliveryDate > today && (
-        <FieldMessage
-          tone="warning"
-          message="This delivery date is in the future. You can still save."
-        />
-      )}
       {isDeliveryInRange && windowDays >= 0 && (
         <AppText variant="caption">
           {formatCount(windowDays, 'day')} after delivery

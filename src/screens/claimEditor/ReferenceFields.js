@@ -29,6 +29,7 @@ function DuplicateProWarning({ form, suggestionIndex, claimId }) {
 
 export default function ReferenceFields({ form, suggestionIndex, claimId }) {
   const { errors } = useFormState({ control: form.control, name: ['proNumber', 'bolNumber'] });
+  // A shared error is shown once, at the field that a failed Save focuses.
   const isErrorShared = errors.proNumber?.message === errors.bolNumber?.message;
 
   return (
@@ -38,7 +39,6 @@ export default function ReferenceFields({ form, suggestionIndex, claimId }) {
         name="proNumber"
         label="PRO number"
         nextName="bolNumber"
-        isErrorHidden={isErrorShared}
         {...IDENTIFIER_INPUT_PROPS}
       >
         <DuplicateProWarning form={form} suggestionIndex={suggestionIndex} claimId={claimId} />
@@ -48,6 +48,7 @@ export default function ReferenceFields({ form, suggestionIndex, claimId }) {
         name="bolNumber"
         label="BOL number"
         nextName="vendor"
+        isErrorHidden={isErrorShared}
         hint="A PRO or a BOL number is enough."
         {...IDENTIFIER_INPUT_PROPS}
       />

@@ -8,7 +8,7 @@ import { useToast } from '../../context/ToastContext.js';
 import { useToday } from '../../context/TodayContext.js';
 import { getNextActionText } from '../../domain/claim.js';
 import { buildLogUpdate, buildLogValues, validateLogForm } from '../../domain/forms/logForm.js';
-import { canFollowUp, hasNextAction } from '../../domain/status.js';
+import { canEditNextAction } from '../../domain/status.js';
 import FormHeading from '../shared/claims/FormHeading.js';
 import NextActionFields from '../shared/forms/NextActionFields.js';
 import useEditor from '../shared/forms/useEditor.js';
@@ -48,7 +48,7 @@ export default function NewUpdateForm({ claim, isActionDone }) {
         <FormHeading claim={claim} detail={claim.carrierContact} />
         {isActionDone && <NoticeBanner tone="success" title={`Done: ${doneAction}`} />}
         <NoteCard form={form} />
-        {(canFollowUp(claim) || hasNextAction(claim)) && (
+        {canEditNextAction(claim) && (
           <TitledSection title="Follow-up">
             <NextActionFields form={form} defaultAction={doneAction} />
           </TitledSection>

@@ -24,7 +24,6 @@ function buildCurrencyDialog(previousCurrency, currency, decimalSeparator) {
 
 export default function SettingEditorScreen({ route }) {
   const { name } = route.params;
-  const { label, shortLabel = label } = SETTING_FIELDS[name];
   const { decimalSeparator } = useDependencies();
   const settings = useSettings();
   const hasClaims = useStoreValue(hasAnyClaim);
@@ -44,7 +43,7 @@ export default function SettingEditorScreen({ route }) {
   const submitSetting = () => submitForm(saveSetting);
   return (
     <StackScreenFrame
-      title={shortLabel}
+      title={SETTING_FIELDS[name].label}
       isEditor
       footer={<ActionButton title="Save" isBusy={isSaving} onPress={submitSetting} />}
     >

@@ -8,15 +8,11 @@ const MULTILINE_FIELD = { inputProps: { multiline: true } };
 /** The settings that share the Packet Settings form. */
 export const PACKET_SETTING_NAMES = ['companyName', 'packetHeader', 'disclaimer'];
 
-/**
- * How each setting is presented, by its name in the settings record. `shortLabel` titles the editor
- * where `label` does not fit a small phone's top bar.
- */
+/** How each setting is presented, by its name in the settings record. */
 export const SETTING_FIELDS = {
   defaultWindowDays: {
     ...DAY_COUNT_FIELD,
     label: 'Default claim window',
-    shortLabel: 'Claim window',
     hint: 'Days from delivery to the due date of a new claim. Saved claims keep their dates.',
   },
   riskThresholdDays: {
