@@ -108,14 +108,14 @@ export function ToastProvider({ children }) {
 }
 
 /**
- * Placed by the focused screen, which knows where its footer and the keyboard are. An editor works
- * on the claim as it was on opening, so it shows no earlier Undo, nor another screen's error.
+ * Placed by each screen, which knows where its footer and the keyboard are. A screen opened after an
+ * Undo or an error does not show it, because it may be about another claim or another form.
  */
-export function ToastOutlet({ isInEditor = false }) {
+export function ToastOutlet({ isVisible }) {
   const toast = useCurrentToast();
   const [initialToast] = useState(toast);
   const { dismissToast } = useToast();
-  if (!toast) return null;
-  if (isInEditor && toast === initialToast && (toast.onAction || toast.isError)) return null;
+  if (!isVisible || !toast) return null;
+  if (toast === initialToast && (toast.onAction || toast.isError)) return null;
   return <ToastBanner {...toast} onDismiss={dismissToast} />;
 }

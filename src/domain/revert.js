@@ -1,3 +1,5 @@
+// A change is a `{ previousClaim, claim }`. Its values depend on each other, so a record is reverted
+// whole or not at all.
 import {
   diffRecords,
   findChangedFields,
@@ -6,9 +8,10 @@ import {
   removeRecord,
 } from '../utils/records.js';
 import { putAdjustment } from './adjustments.js';
-import { findChangedClaimFields } from './claim.js';
-import { putEvidenceItem } from './evidence.js';
+import { findChangedClaimFields, setClaimStatus } from './claim.js';
+import { applyPhotoRequirement, putEvidenceItem } from './evidence.js';
 import { putLineItem } from './lineItems.js';
+import { RuleError } from './ruleError.js';
 
 const PUT_BY_ARRAY_NAME = {
   lineItems: putLineItem,
@@ -16,40 +19,46 @@ const PUT_BY_ARRAY_NAME = {
   adjustments: putAdjustment,
 };
 
-/** Resets those of `fieldNames` in `record` that still have their value in `current`. */
-function revertFields(record, fieldNames, { previous, current }) {
-  const unmodifiedNames = fieldNames.filter((name) => record[name] === current[name]);
-  return { ...record, ...pickFields(previous, unmodifiedNames) };
+function isUnmodified(record, latestRecord, fieldNames) {
+  return Boolean(latestRecord) && findChangedFields(record, latestRecord, fieldNames).length === 0;
 }
 
 function revertChildRecords(latestClaim, arrayName, { previousClaim, claim }) {
-  const putRecord = PUT_BY_ARRAY_NAME[arrayName];
   const { added, updated, removed } = diffRecords(previousClaim[arrayName], claim[arrayName]);
-  let result = latestClaim;
-  for (const { id } of added)
-    result = { ...result, [arrayName]: removeRecord(result[arrayName], id) };
-  for (const pair of updated) {
-    const record = findRecord(result[arrayName], pair.current.id);
-    const fieldNames = findChangedFields(pair.previous, pair.current);
-    if (record) result = putRecord(result, revertFields(record, fieldNames, pair));
+  let records = latestClaim[arrayName];
+  for (const record of [...added, ...updated.map(({ current }) => current)]) {
+    if (!isUnmodified(record, findRecord(records, record.id)))
+      throw new RuleError('editedSince', { id: record.id });
+    records = removeRecord(records, record.id);
   }
-  for (const record of removed) {
-    if (!findRecord(result[arrayName], record.id)) result = putRecord(result, record);
+  return [...updated.map(({ previous }) => previous), ...removed].reduce(
+    (result, record) =>
+      findRecord(records, record.id) ? result : PUT_BY_ARRAY_NAME[arrayName](result, record),
+    { ...latestClaim, [arrayName]: records },
+  );
+}
+
+function revertOwnFields(latestClaim, { previousClaim, claim }) {
+  const fieldNames = findChangedClaimFields(previousClaim, claim);
+  if (isUnmodified(claim, latestClaim, fieldNames)) {
+    const result = { ...latestClaim, ...pickFields(previousClaim, fieldNames) };
+    // Clears any value entered since that the restored status does not allow.
+    return setClaimStatus(result, result.status);
   }
-  return result;
+  // The fall from Ready that came with a deletion gives way to a status chosen since.
+  if (previousClaim.status === 'ready' && claim.status === 'gathering') return latestClaim;
+  throw new RuleError('editedSince', { id: claim.id });
 }
 
 /**
- * Reverses `change`, a `{ previousClaim, claim }`, on the latest version of the claim, and keeps
- * every edit made since. The claim's own fields depend on its status, so they are reverted only
- * while the status is still the one that the change set.
+ * Reverses `change` on the latest version of the claim, and keeps every other edit made since. It is
+ * refused if a value that the change wrote has been edited.
  */
-export function revertChange(latestClaim, change) {
-  const { previousClaim, claim } = change;
-  const fieldNames =
-    latestClaim.status === claim.status ? findChangedClaimFields(previousClaim, claim) : [];
+export function revertChange(latestClaim, { previousClaim, claim }) {
+  // The photo requirement follows from the lines, so it needs no reverting.
+  const change = { previousClaim: applyPhotoRequirement(previousClaim, claim), claim };
   return Object.keys(PUT_BY_ARRAY_NAME).reduce(
     (result, arrayName) => revertChildRecords(result, arrayName, change),
-    revertFields(latestClaim, fieldNames, { previous: previousClaim, current: claim }),
+    revertOwnFields(latestClaim, change),
   );
 }

@@ -3,6 +3,7 @@ import { MAX_ADJUSTMENT_COUNT, MAX_EVIDENCE_ITEM_COUNT, MAX_LINE_ITEM_COUNT } fr
 export const RULE_MESSAGES = {
   claimNotFound: 'That claim has been deleted.',
   itemNotFound: 'That item has been removed.',
+  editedSince: 'That has been edited since, so it can’t be undone.',
   notReady: 'This claim is not ready yet. Add what is missing first.',
   lineItemLimit: `A claim holds up to ${MAX_LINE_ITEM_COUNT} lines. Put the rest on another claim.`,
   lineTotalLimit: 'A claim’s lines can add up to one billion at most.',

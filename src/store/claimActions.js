@@ -7,12 +7,19 @@ import * as lineItems from '../domain/lineItems.js';
 import { reconcileClaim } from '../domain/reconcile.js';
 import { revertChange } from '../domain/revert.js';
 import { RuleError } from '../domain/ruleError.js';
+import { findInvalidClaimField } from '../domain/storedRecords.js';
 import { yieldToEventLoop } from '../utils/async.js';
 import { splitIntoChunks } from '../utils/records.js';
 import { buildClaimPatch, buildRemovalPatch, combineClaims, selectClaim } from './state.js';
 
 // Each entry's id is a native call, so an export's entries are built over many tasks.
 const ENTRIES_PER_TASK = 500;
+
+/** A stored claim that fails validation would stop the next start-up, so none is written. */
+function assertStorable(claim) {
+  const fieldName = findInvalidClaimField(claim);
+  if (fieldName) throw new RangeError(`Field ${fieldName} of claim ${claim.id} is invalid`);
+}
 
 const assignFields = (claim, fields) => ({ ...claim, ...fields });
 
@@ -43,6 +50,7 @@ export function createClaimActions(services) {
     return enqueueAction(async () => {
       const context = createContext();
       const { claim, activityEntries } = reconcileClaim(null, buildClaim(context), context);
+      assertStorable(claim);
       await repository.writeClaim({
         previousClaim: null,
         claim,
@@ -78,6 +86,7 @@ export function createClaimActions(services) {
         ? [createActivityEntry(claimId, { ...note, kind: 'note' }, context)]
         : [];
       const activityEntries = [...result.activityEntries, ...noteEntries];
+      assertStorable(claim);
       await repository.writeClaim({ previousClaim, claim, activityEntries, removedEntryId });
       store.setState((state) => buildClaimPatch(state, previousClaim, claim));
       return { previousClaim, claim };

@@ -1,6 +1,6 @@
 import { setClaimStatus } from '../../src/domain/claim.js';
 import { removeEvidenceItem, toggleEvidenceItem } from '../../src/domain/evidence.js';
-import { addLineItem, removeLineItem } from '../../src/domain/lineItems.js';
+import { addLineItem, removeLineItem, updateLineItem } from '../../src/domain/lineItems.js';
 import { reconcileClaim } from '../../src/domain/reconcile.js';
 import { revertChange } from '../../src/domain/revert.js';
 import {
@@ -84,12 +84,34 @@ describe('Undo of a status change', () => {
     });
   });
 
-  test('keeps a next action that was set since', () => {
-    expect(undoChange({ ...change.claim, nextAction: 'Write' }, change).nextAction).toBe('Write');
+  test('keeps an edit of another field', () => {
+    expect(undoChange({ ...change.claim, vendor: 'Moss' }, change).vendor).toBe('Moss');
   });
 
-  test('changes nothing after a further status change', () => {
-    const paidClaim = setClaimStatus(change.claim, 'paid', NOW);
-    expect(undoChange(paidClaim, change)).toBe(paidClaim);
+  test.each([
+    ['a further status change', (claim) => setClaimStatus(claim, 'paid', NOW)],
+    ['a corrected closing date', (claim) => ({ ...claim, closedAt: '2027-01-08T18:00:00.000Z' })],
+  ])('is refused after %s', (_name, editClaim) => {
+    expect(() => undoChange(editClaim(change.claim), change)).toThrow(/editedSince/);
   });
+});
+
+test('Undo of Paid clears an amount that was entered since', () => {
+  const change = applyChange(buildTestClaim({ status: 'filed' }), (claim) =>
+    setClaimStatus(claim, 'paid', NOW),
+  );
+  expect(undoChange({ ...change.claim, amountReceivedMinor: 620 }, change)).toMatchObject({
+    status: 'filed',
+    amountReceivedMinor: null,
+  });
+});
+
+test('Undo of combined lines is refused once the combined line is edited', () => {
+  const claim = buildTestClaim({ lines: [{ qtyShipped: 100, qtyReceived: 80 }] });
+  const updateLine = (fields) => (latestClaim) =>
+    updateLineItem(latestClaim, claim.lineItems[0].id, fields);
+  const change = applyChange(claim, updateLine({ qtyReceived: 90, includesShortage: true }));
+  expect(() => undoChange(updateLine({ qtyRejected: 90 })(change.claim), change)).toThrow(
+    /editedSince/,
+  );
 });

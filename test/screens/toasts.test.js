@@ -1,5 +1,5 @@
 import { StorageError } from '../../src/utils/storageError.js';
-import { launchClaimDetail } from '../support/launchApp.js';
+import { launchApp, launchClaimDetail } from '../support/launchApp.js';
 import { advanceTime, expectNoText, expectText, swipeRow, tapControls } from '../support/user.js';
 
 async function deleteLine(name) {
@@ -67,4 +67,16 @@ test('an editor does not show the error of the screen before it', async () => {
   await failArchive(new StorageError('disk I/O error'));
   await tapControls('Edit');
   expectNoText(/^Couldn’t save/);
+});
+
+test('a claim does not offer the Undo of another claim', async () => {
+  await launchApp({ claims: [{ carrier: 'First' }, { carrier: 'Second' }] });
+  await tapControls('Claims', 'First', 'Mark as Ready', 'Back', 'Second');
+  expectNoText('Undo');
+});
+
+test('a correction ends the Undo of its status change', async () => {
+  await launchClaimDetail({ status: 'filed' });
+  await tapControls('Status: Filed', 'Paid', 'Save', /^Received: /, /^In full/, 'Save');
+  expectNoText('Undo');
 });

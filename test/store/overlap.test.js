@@ -48,6 +48,13 @@ describe('overlapping edits', () => {
     await expectStoredAndShown(context, 0);
   });
 
+  test('a claim that fails validation is not written', async () => {
+    await expect(actions.updateClaim(claim.id, { amountReceivedMinor: 1 })).rejects.toThrow(
+      RangeError,
+    );
+    expect(await readStoredClaim()).toEqual(claim);
+  });
+
   test('Undo keeps an edit made since the delete', async () => {
     const change = await actions.removeLineItem(claim.id, lineItem.id);
     await actions.updateClaim(claim.id, { vendor: 'Moss' });

@@ -83,6 +83,13 @@ async function removeLineAndUndo(actions, { claim, lineItem }, lineFields) {
   await actions.undoChange(change);
 }
 
+/** Corrects the status form's values, if there is a `correction`, before the Undo. */
+async function setStatusAndUndo(actions, { claim }, [{ status, ...details }, correction]) {
+  const change = await actions.setStatus(claim.id, status, details);
+  if (correction) await actions.setStatus(claim.id, status, { fields: correction.fields });
+  await actions.undoChange(change);
+}
+
 async function findNote(actions, claim) {
   return (await actions.readActivity(claim.id)).find(({ kind }) => kind === 'note');
 }
@@ -126,12 +133,7 @@ export const CLAIM_OPERATIONS = {
       actions.replaceLineItems(claim.id, { fields, removedIds: [lineItem?.id] }),
   ],
   removeLineAndUndo: [3, line, removeLineAndUndo],
-  setStatusAndUndo: [
-    3,
-    statusChange,
-    async (actions, { claim }, { status, ...details }) =>
-      actions.undoChange(await actions.setStatus(claim.id, status, details)),
-  ],
+  setStatusAndUndo: [4, fc.tuple(statusChange, fc.option(statusChange)), setStatusAndUndo],
   addAdjustment: [
     4,
     adjustment,

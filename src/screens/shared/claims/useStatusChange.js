@@ -5,11 +5,14 @@ import { STATUS_LABELS } from '../../../domain/status.js';
 /** Returns `changeStatus(claimId, status, details)`, which offers Undo and rejects if the write fails. */
 export default function useStatusChange() {
   const { setStatus, undoChange } = useActions();
-  const { reportUndoable } = useToast();
+  const { reportSuccess, reportUndoable } = useToast();
 
   return async function changeStatus(claimId, status, details) {
     const change = await setStatus(claimId, status, details);
-    if (change.previousClaim.status === status) return;
-    reportUndoable(`Marked as ${STATUS_LABELS[status]}`, () => undoChange(change));
+    if (change.previousClaim.status !== status) {
+      reportUndoable(`Marked as ${STATUS_LABELS[status]}`, () => undoChange(change));
+    } else if (change.claim !== change.previousClaim) {
+      reportSuccess('Changes saved');
+    }
   };
 }

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { ToastOutlet } from '../../../context/ToastContext.js';
 
-export default function FocusedToastOutlet(props) {
-  return useIsFocused() ? <ToastOutlet {...props} /> : null;
+export default function FocusedToastOutlet() {
+  const isFocused = useIsFocused();
+  return <ToastOutlet isVisible={isFocused} />;
 }

@@ -33,7 +33,7 @@ export default function StackScreenFrame({
   return (
     <ScreenFrame
       topBar={<TopBar title={title} leading={leading} trailing={trailing} />}
-      toast={<FocusedToastOutlet isInEditor={isEditor} />}
+      toast={<FocusedToastOutlet />}
       {...frameProps}
     >
       {children}
