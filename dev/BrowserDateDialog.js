@@ -14,17 +14,12 @@ const INPUT_STYLE = {
 /** Stands in for the native date pickers. */
 export default function BrowserDateDialog({ title, initialDate, onSelect, onCancel }) {
   const [shownDate, setShownDate] = useState(initialDate);
-  // The browser also reports partly typed years, such as 0002.
-  const isComplete = /^(19|20|21)\d\d-/.test(shownDate);
 
   return (
-    <ChoiceSheet
-      title={title}
-      onDone={() => onSelect(isComplete ? shownDate : initialDate)}
-      onClose={onCancel}
-    >
+    <ChoiceSheet title={title} onDone={() => onSelect(shownDate || initialDate)} onClose={onCancel}>
       <input
         type="date"
+        max="9999-12-31"
         aria-label="Date"
         value={shownDate}
         onChange={(event) => setShownDate(event.target.value)}

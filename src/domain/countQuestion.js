@@ -1,7 +1,7 @@
 // The question that Save asks about a line that records units which it does not count.
 import { findChangedFields, removeRecord } from '../utils/records.js';
 import { QUANTITY_NAMES } from './lineItems.js';
-import { findOmittedUnits, listPartnerLines } from './uncountedUnits.js';
+import { findOmittedUnits, findUncountedUnits, listPartnerLines } from './uncountedUnits.js';
 import {
   calculateItemizedValue,
   calculateLineValue,
@@ -27,8 +27,16 @@ function findOmission(line, savedLine) {
   return { kind: line.qtyRejected > 0 ? 'alsoMissing' : 'onlyMissing', condition: 'short' };
 }
 
+/** Returns the question about a partner that counts units which the edit has taken off `savedLine`. */
+function findObsoletePartner(line, savedLine, otherLineItems) {
+  const condition = savedLine && findOmittedUnits(savedLine)?.condition;
+  const hasPartner = condition && listPartnerLines(line, condition, otherLineItems).length > 0;
+  return hasPartner && !findOmittedUnits(line) ? { kind: 'obsoletePartner', condition } : null;
+}
+
 /** Returns the changes with which `line` counts all of its units. */
 function buildCorrection(kind, line, partnerLines) {
+  if (kind === 'obsoletePartner') return {};
   if (kind === 'noneCounted') return { qtyRejected: line.qtyReceived };
   if (kind === 'onlyMissing') return { condition: 'short' };
   if (kind === 'alsoMissing') return { includesShortage: true };
@@ -43,17 +51,19 @@ function canReplace(line, partner) {
 
 /**
  * `line` holds validated form fields, and `savedLine` is undefined for a new line. Returns null if
- * there is nothing to ask, or `{ kind, partnerLines, choices }`, with the primary choice first.
+ * there is nothing to ask, or `{ kind, partnerLines, isSettled, choices }`, with the primary choice
+ * first. `isSettled` means that resolved lines cover the units in question.
  *
  * A choice is `{ isCorrection, fields, removedIds, valueMinor }`. Its value is the line's, or the
  * claim's itemized value if there are `partnerLines`, which the correction replaces.
  */
 export function buildCountQuestion(claim, line, savedLine) {
+  if (line.resolved || !isCountEdited(line, savedLine)) return null;
+  const otherLineItems = removeRecord(claim.lineItems, savedLine?.id);
   const omission =
-    !line.resolved && isCountEdited(line, savedLine) && findOmission(line, savedLine);
+    findObsoletePartner(line, savedLine, otherLineItems) ?? findOmission(line, savedLine);
   if (!omission) return null;
 
-  const otherLineItems = removeRecord(claim.lineItems, savedLine?.id);
   const partnerLines = listPartnerLines(line, omission.condition, otherLineItems);
 
   function buildChoice(isCorrection, fields, removedLines) {
@@ -68,10 +78,17 @@ export function buildCountQuestion(claim, line, savedLine) {
   const correctedLine = { ...line, ...buildCorrection(omission.kind, line, partnerLines) };
   const correction = buildChoice(true, correctedLine, partnerLines);
   const asEntered = buildChoice(false, line, []);
-  const isLossless = partnerLines.every((partner) => canReplace(correctedLine, partner));
+  const isLossless =
+    omission.kind === 'obsoletePartner' ||
+    partnerLines.every((partner) => canReplace(correctedLine, partner));
+  const isSettled =
+    partnerLines.length === 0 &&
+    Boolean(findOmittedUnits(line)) &&
+    !findUncountedUnits(line, otherLineItems);
   return {
     kind: omission.kind,
     partnerLines,
-    choices: isLossless ? [correction, asEntered] : [asEntered, correction],
+    isSettled,
+    choices: isLossless && !isSettled ? [correction, asEntered] : [asEntered, correction],
   };
 }

@@ -39,22 +39,33 @@ function countUnitsOfKind(lineItem, condition) {
   return listCountedUnits(lineItem).find(isSameKind)?.unitCount ?? 0;
 }
 
-/** Returns the unresolved `otherLineItems` of the product that count units of `condition`. */
-export function listPartnerLines(lineItem, condition, otherLineItems) {
-  return otherLineItems.filter(
-    (other) =>
-      !other.resolved && isSameProduct(lineItem, other) && countUnitsOfKind(other, condition) > 0,
+/** A line that counts both kinds of a shipment of another size is a separate lot. */
+function isSameLot(lineItem, other) {
+  return (
+    isSameProduct(lineItem, other) &&
+    (!other.includesShortage || other.qtyShipped === lineItem.qtyShipped)
   );
 }
 
-/** Returns the omitted units of `lineItem` that none of `lineItems` counts either, or null. */
+function listCoveringLines(lineItem, condition, otherLineItems) {
+  return otherLineItems.filter(
+    (other) => countUnitsOfKind(other, condition) > 0 && isSameLot(lineItem, other),
+  );
+}
+
+/** Returns the unresolved `otherLineItems` of the same lot that count units of `condition`. */
+export function listPartnerLines(lineItem, condition, otherLineItems) {
+  return listCoveringLines(lineItem, condition, otherLineItems).filter(({ resolved }) => !resolved);
+}
+
+/** Returns the omitted units of `lineItem` that none of `lineItems` counts or has resolved, or null. */
 export function findUncountedUnits(lineItem, lineItems) {
   const omittedUnits = findOmittedUnits(lineItem);
   if (!omittedUnits) return null;
 
   const { condition } = omittedUnits;
-  const unitCount = listPartnerLines(lineItem, condition, lineItems).reduce(
-    (remainingCount, partner) => remainingCount - countUnitsOfKind(partner, condition),
+  const unitCount = listCoveringLines(lineItem, condition, lineItems).reduce(
+    (remainingCount, other) => remainingCount - countUnitsOfKind(other, condition),
     omittedUnits.unitCount,
   );
   return unitCount > 0 ? { condition, unitCount } : null;
@@ -62,7 +73,10 @@ export function findUncountedUnits(lineItem, lineItems) {
 
 /** Whether `lineItem` is short while another line of the product includes its own shortage too. */
 export function isShortageRepeated(lineItem, lineItems) {
-  if (lineItem.condition !== 'short') return false;
-  const combinedLines = lineItems.filter((other) => other.includesShortage);
-  return listPartnerLines(lineItem, 'short', combinedLines).length > 0;
+  return (
+    lineItem.condition === 'short' &&
+    lineItems.some(
+      (other) => other.includesShortage && !other.resolved && isSameProduct(lineItem, other),
+    )
+  );
 }

@@ -87,6 +87,34 @@ describe('with other lines', () => {
     expect(question.choices[0].removedIds).toEqual([]);
   });
 
+  test('the primary choice does not count again the units of a resolved line', () => {
+    const question = askAboutNewLine(DAMAGED_LINE, {
+      lines: [{ ...SHORT_PARTNER, resolved: true }],
+    });
+    expect(listValues(question)).toEqual([60_00, 180_00]);
+  });
+
+  test('a second lot of the product is counted beside the first', () => {
+    const secondLot = { ...DAMAGED_LINE, qtyShipped: 50, qtyReceived: 45, qtyRejected: 2 };
+    const question = askAboutNewLine(secondLot, {
+      lines: [{ ...DAMAGED_LINE, includesShortage: true }],
+    });
+    expect(question.choices[0]).toMatchObject({
+      fields: { includesShortage: true },
+      removedIds: [],
+    });
+  });
+
+  test('correcting the shortage away asks about the short line that still counts it', () => {
+    const claim = buildTestClaim({ lines: [DAMAGED_LINE, SHORT_PARTNER] });
+    const question = buildCountQuestion(
+      claim,
+      { ...DAMAGED_LINE, qtyReceived: 100 },
+      claim.lineItems[0],
+    );
+    expect(listValues(question)).toEqual([60_00, 180_00]);
+  });
+
   test('a short line takes the condition of the rejected line that it replaces', () => {
     const question = askAboutNewLine(
       { ...DAMAGED_LINE, condition: 'short' },

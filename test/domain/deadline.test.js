@@ -1,6 +1,7 @@
 import {
   calculateDaysLeft,
   calculateDueDate,
+  countDaysFiledLate,
   describeActionDate,
   describeFilingAge,
   formatCountdown,
@@ -62,4 +63,10 @@ test.each([
 
 test('the filing age counts local days, not UTC days', () => {
   expect(describeFilingAge('2027-01-10T03:00:00.000Z', TODAY)).toBe('Filed 1 day ago');
+});
+
+test('an evening filing on the due date is not late', () => {
+  expect(countDaysFiledLate({ dueDate: '2027-01-09', filedAt: '2027-01-10T03:00:00.000Z' })).toBe(
+    0,
+  );
 });

@@ -23,7 +23,7 @@ describe('findUncountedUnits', () => {
   test.each([
     ['no other line', [], 10],
     ['a partner that counts some', [{ condition: 'short', count: 4 }], 6],
-    ['a resolved short line', [{ condition: 'short', count: 10, resolved: true }], 10],
+    ['a resolved line that covers some', [{ condition: 'short', count: 7, resolved: true }], 3],
     ['another product', [{ condition: 'short', count: 10, description: 'Crate' }], 10],
   ])('finds the missing units beside %s', (_name, otherLines, unitCount) => {
     expect(findUncountedUnits(DAMAGED_LINE, [DAMAGED_LINE, ...otherLines.map(buildLine)])).toEqual({

@@ -210,3 +210,13 @@ describe('with an override', () => {
     expectEstimate('$1,726.48');
   });
 });
+
+test('a label chip keeps the direction that the user chose for a saved credit', async () => {
+  const app = await launchClaimDetail({
+    adjustments: [{ label: 'Freight refund', amountMinor: -150 }],
+  });
+  await tapControls(/^Freight refund/, 'Freight charges', 'Save');
+  expect((await app.readClaim()).adjustments).toMatchObject([
+    { label: 'Freight charges', amountMinor: -150 },
+  ]);
+});

@@ -70,6 +70,13 @@ describe('Filed', () => {
     expect((await app.readClaim()).filedAt).toBe(FILED_AT);
   });
 
+  test('a day before the delivery is warned about', async () => {
+    await launchClaimDetail();
+    await chooseStatus('Filed');
+    await pickDate('Filed on', '2026-01-05');
+    expectText('This is before the delivery date. Check the year.');
+  });
+
   test('None saves no follow-up', async () => {
     const app = await launchClaimDetail();
     await chooseStatus('Filed');
@@ -150,6 +157,12 @@ describe('Paid', () => {
     await pickDate('Paid on', '2026-11-03');
     await tapControls('Save');
     expect((await app.readClaim()).status).toBe('paid');
+  });
+
+  test('a closing date of today is stored as the time now', async () => {
+    const app = await launchClaimDetail(FILED);
+    await saveStatus('Paid');
+    expect((await app.readClaim()).closedAt).toMatch(/^2027-01-10T15:41/);
   });
 
   test('clears the next action', async () => {

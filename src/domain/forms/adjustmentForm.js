@@ -15,19 +15,23 @@ export const NEW_ADJUSTMENT_VALUES = {
   amountText: '',
 };
 
+function getLabelDirection(label) {
+  return CREDIT_LABEL_PATTERN.test(normalizeText(label)) ? 'subtract' : 'add';
+}
+
 export function buildAdjustmentValues({ label, amountMinor }, decimalSeparator) {
+  const direction = amountMinor < 0 ? 'subtract' : 'add';
   return {
     label,
-    direction: amountMinor < 0 ? 'subtract' : 'add',
-    isDirectionCustom: false,
+    direction,
+    isDirectionCustom: direction !== getLabelDirection(label),
     amountText: formatAmount(Math.abs(amountMinor), decimalSeparator),
   };
 }
 
 /** The direction follows the label until the user chooses one. */
 export function deriveDirection({ label, direction, isDirectionCustom }) {
-  if (isDirectionCustom) return direction;
-  return CREDIT_LABEL_PATTERN.test(normalizeText(label)) ? 'subtract' : 'add';
+  return isDirectionCustom ? direction : getLabelDirection(label);
 }
 
 /** Returns why the estimate of `claim` is not its lines plus its adjustments, or null. */

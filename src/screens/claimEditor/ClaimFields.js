@@ -55,7 +55,7 @@ function ClaimFields({ form, savedClaim }) {
         />
       </TitledSection>
       <OptionalSection form={form} />
-      <TitledSection title="Follow-up">
+      <TitledSection title={hasNextActionFields ? 'Follow-up' : 'For the packet'}>
         {hasNextActionFields && <NextActionFields form={form} nextName="notes" />}
         <NotesField form={form} />
       </TitledSection>

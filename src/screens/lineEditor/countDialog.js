@@ -35,6 +35,12 @@ function describeQuestion(kind, line, { formatQuantity, decimalSeparator }) {
       correctionTitle: 'Count as Short',
       asEnteredTitle: zeroTitle,
     },
+    obsoletePartner: {
+      title: 'Another line counts the old quantities',
+      message: `Now ${deliveryText}`,
+      correctionTitle: 'Keep Only This Line',
+      asEnteredTitle: 'Keep Both',
+    },
     noneCounted: {
       title: 'This line counts no units',
       message: `${arrivedText}, and Rejected is 0.`,
@@ -59,7 +65,10 @@ function describePartners(partnerLines, claim, numberFormat) {
 }
 
 /** Returns the ChoiceDialog props for `question`, which buildCountQuestion built for `line`. */
-export function buildCountDialog({ kind, partnerLines, choices }, { claim, line, numberFormat }) {
+export function buildCountDialog(
+  { kind, partnerLines, isSettled, choices },
+  { claim, line, numberFormat },
+) {
   const text = describeQuestion(kind, line, numberFormat);
   const hasPartners = partnerLines.length > 0;
   const partnerName = partnerLines.length === 1 ? 'that line' : 'those lines';
@@ -81,7 +90,10 @@ export function buildCountDialog({ kind, partnerLines, choices }, { claim, line,
   return {
     icon: 'layers-outline',
     title: text.title,
-    message: joinText([text.message, partnerText], '\n'),
+    message: joinText(
+      [text.message, partnerText, isSettled && 'Another line already marks them as resolved.'],
+      '\n',
+    ),
     choices: choices.map(describeChoice),
   };
 }

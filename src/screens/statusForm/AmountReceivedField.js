@@ -29,7 +29,7 @@ export default function AmountReceivedField({ form, estimateMinor }) {
       decimalSeparator={decimalSeparator}
     >
       <ChoiceChips
-        choices={[{ text: `In full · ${formatMoney(estimateMinor)}` }]}
+        choices={estimateMinor > 0 ? [{ text: `In full · ${formatMoney(estimateMinor)}` }] : []}
         onChoose={enterEstimate}
       />
     </FormMoneyField>

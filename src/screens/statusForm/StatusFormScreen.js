@@ -19,12 +19,12 @@ import { calculateEstimatedValue } from '../../domain/value.js';
 import { selectClaim } from '../../store/state.js';
 import FormHeading from '../shared/claims/FormHeading.js';
 import useStatusChange from '../shared/claims/useStatusChange.js';
-import FormDateField from '../shared/forms/FormDateField.js';
 import NextActionFields from '../shared/forms/NextActionFields.js';
 import NoteField from '../shared/forms/NoteField.js';
 import useEditor from '../shared/forms/useEditor.js';
 import StackScreenFrame from '../shared/frames/StackScreenFrame.js';
 import AmountReceivedField from './AmountReceivedField.js';
+import StatusDateField from './StatusDateField.js';
 
 const CORRECTION_TITLES = {
   filed: 'Edit Filing',
@@ -74,7 +74,8 @@ export default function StatusFormScreen({ route }) {
             <AmountReceivedField form={form} estimateMinor={calculateEstimatedValue(claim)} />
           )}
           <ColumnRow minColumnWidth={150}>
-            <FormDateField
+            <StatusDateField
+              deliveryDate={claim.deliveryDate}
               form={form}
               name="filedDate"
               label="Filed on"
@@ -82,7 +83,8 @@ export default function StatusFormScreen({ route }) {
               isClearable={!parts.isFilingDateRequired && !claim.filedAt}
             />
             {parts.hasClosingDate && (
-              <FormDateField
+              <StatusDateField
+                deliveryDate={claim.deliveryDate}
                 form={form}
                 name="closedDate"
                 label={`${STATUS_LABELS[status]} on`}
