@@ -33,6 +33,12 @@ export async function readFormatVersion(database) {
   return version;
 }
 
+/** Rejects as corrupt if a page is malformed. Such a page can omit rows without failing a read. */
+export async function checkIntegrity(database) {
+  const { quick_check: result } = await database.getFirstAsync('PRAGMA quick_check(1)');
+  if (result !== 'ok') throw new StorageError(result, { code: 'corrupt' });
+}
+
 /** Upgrades the schema from `startVersion` to `endVersion`, within the caller's transaction. */
 export async function runMigrations(database, startVersion, endVersion) {
   for (const statement of MIGRATIONS.slice(startVersion, endVersion).flat()) {
@@ -47,7 +53,9 @@ export async function runMigrations(database, startVersion, endVersion) {
  */
 export async function prepareDatabase(database) {
   const version = await readFormatVersion(database);
-  await database.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+  await database.execAsync(
+    'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA cell_size_check = ON',
+  );
   if (version < FORMAT_VERSION) {
     await runTransaction(database, () => runMigrations(database, version, FORMAT_VERSION));
   }

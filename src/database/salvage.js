@@ -10,6 +10,16 @@ const MAX_SKIPPED_ROWID_COUNT = 2000;
 
 const CHILD_TABLE_NAMES = Object.values(CHILD_TABLES).map(({ name }) => name);
 
+/** Without `writable_schema`, SQLite refuses every read of a file whose end is cut off. */
+export async function readLeniently(database, readRows) {
+  await database.execAsync('PRAGMA writable_schema = ON; PRAGMA cell_size_check = ON');
+  try {
+    return await readRows();
+  } finally {
+    await database.execAsync('PRAGMA writable_schema = OFF');
+  }
+}
+
 /** Passes batches of rows to `onRows`, in rowid order. It needs no index, and skips corrupt pages. */
 async function scanTable(database, tableName, onRows, onError) {
   const readRows = (sql, parameters) =>
@@ -54,14 +64,22 @@ async function copyOrIsolate(items, copyItems, onError) {
   return failedItems;
 }
 
+/** A zeroed sector can hide rows without failing a read, but the header of its page counts them. */
+async function countStoredRows(database, tableName) {
+  const sql = `SELECT count(*) AS rowCount FROM ${tableName} NOT INDEXED`;
+  return (await catchCorruption(database.getFirstAsync(sql), null, () => {}))?.rowCount ?? null;
+}
+
 /**
- * Passes every readable row to `insertChunk`. Resolves to `{ errorByTable, incompleteClaimIds }`:
- * the first error of each table, and the claims whose child rows could not all be read.
+ * Passes every readable row to `insertChunk`. Resolves to `errorByTable`, the first error of each
+ * table; `incompleteClaimIds`, whose child rows failed to be read; and `shortTableNames`, which
+ * hold more rows than were copied.
  */
 export async function salvageTables(database, { insertChunk, onProgress }) {
   const tables = await listRecordTables(database);
   const childTables = tables.filter(({ name }) => CHILD_TABLE_NAMES.includes(name));
   const errorByTable = {};
+  const copiedCountByTable = Object.fromEntries(tables.map(({ name }) => [name, 0]));
   const claimIds = new Set();
   const incompleteClaimIds = new Set();
 
@@ -69,9 +87,10 @@ export async function salvageTables(database, { insertChunk, onProgress }) {
     errorByTable[table.name] ??= error;
   };
 
-  function insertRows({ name, columns }, rows) {
+  async function insertRows({ name, columns }, rows) {
     const values = rows.map((row) => columns.map((column) => row[column]));
-    return insertChunk({ table: name, columns, values });
+    await insertChunk({ table: name, columns, values });
+    copiedCountByTable[name] += rows.length;
   }
 
   async function copyChildRows(table, ids) {
@@ -98,5 +117,14 @@ export async function salvageTables(database, { insertChunk, onProgress }) {
     const onRows = (rows) => copyScannedRows(table, rows);
     await scanTable(database, table.name, onRows, createErrorHandler(table));
   }
-  return { errorByTable, incompleteClaimIds };
+
+  const shortTableNames = [];
+  for (const { name } of tables) {
+    const storedCount = await countStoredRows(database, name);
+    // A table that cannot be counted has a corrupt page, which a read should have met too.
+    const isShort =
+      storedCount === null ? !errorByTable[name] : storedCount > copiedCountByTable[name];
+    if (isShort) shortTableNames.push(name);
+  }
+  return { errorByTable, incompleteClaimIds, shortTableNames };
 }

@@ -4,12 +4,13 @@ import { deleteActivityRow, readActivityRows, writeActivityRows } from './activi
 import * as claimQueries from './claimQueries.js';
 import { readClaimRowsById, writeClaimRows } from './claimRows.js';
 import {
+  checkIntegrity,
   openConnection,
   prepareDatabase,
   readFormatVersion,
   runTransaction,
 } from './connection.js';
-import { salvageTables } from './salvage.js';
+import { readLeniently, salvageTables } from './salvage.js';
 import { BACKUP_STATE, readSingleRow, SETTINGS, UNSAVED_CLAIM, writeSingleRow } from './tables.js';
 import { exportTables, importTables, recreateTables } from './tableTransfer.js';
 
@@ -63,6 +64,12 @@ export function createSqliteRepository(openDatabase) {
   /** Turns `query(database, ...args)` into a queued method `(...args)`. */
   function bindQuery(query) {
     return (...args) => runQuery(() => query(database, ...args));
+  }
+
+  /** As bindQuery, for a file that may be corrupt. */
+  function bindLenientQuery(query) {
+    return (...args) =>
+      runUnprepared(() => readLeniently(database, () => query(database, ...args)));
   }
 
   return {
@@ -126,8 +133,9 @@ export function createSqliteRepository(openDatabase) {
     importTables: (source, backupState) =>
       runWrite(() => importTables(database, source), backupState),
 
-    readFormatVersion: () => runUnprepared(() => readFormatVersion(database)),
-    salvageTables: (handlers) => runUnprepared(() => salvageTables(database, handlers)),
+    checkIntegrity: bindQuery(checkIntegrity),
+    readFormatVersion: bindLenientQuery(readFormatVersion),
+    salvageTables: bindLenientQuery(salvageTables),
 
     deleteAllData: () => runWrite(() => recreateTables(database)),
 

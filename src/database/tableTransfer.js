@@ -1,7 +1,12 @@
 // Moves whole tables out of and into a database, in chunks. A chunk is `{ table, columns, values }`,
 // where `values` holds one array per row.
 import { StorageError } from '../utils/storageError.js';
-import { assertSupportedVersion, FORMAT_VERSION, runMigrations } from './connection.js';
+import {
+  assertSupportedVersion,
+  checkIntegrity,
+  FORMAT_VERSION,
+  runMigrations,
+} from './connection.js';
 import { dropTables, listRecordTables } from './schema.js';
 import { buildPlaceholders } from './tables.js';
 
@@ -28,6 +33,7 @@ async function exportTable(database, { name, columns, keyColumns }, onChunk) {
 
 /** Calls `onStart({ formatVersion, rowCount })`, then `onChunk(chunk)` with parent tables first. */
 export async function exportTables(database, { onStart, onChunk }) {
+  await checkIntegrity(database);
   const tables = await listRecordTables(database);
   const countSql = tables.map(({ name }) => `(SELECT count(*) FROM ${name})`).join(' + ');
   const { rowCount } = await database.getFirstAsync(`SELECT ${countSql} AS rowCount`);

@@ -45,7 +45,10 @@ function removeFiles(area) {
 
 async function copyToCache(uri) {
   const copy = prepareFile('working', 'copy.jsonl');
-  await new File(uri).copy(copy);
+  const source = new File(uri);
+  await source.copy(copy);
+  // Android copies no bytes, without an error, from a provider that streams through a pipe.
+  if (copy.size < source.size) throw new Error(`Copied ${copy.size} of ${source.size} B of ${uri}`);
   return describeFile(copy);
 }
 

@@ -77,6 +77,11 @@ describe('pickFile', () => {
     expect(listPickedNames()).toEqual(isAndroid ? ['renamed.txt'] : []);
   });
 
+  test('rejects a copy that is shorter than its source', async () => {
+    jest.spyOn(File.prototype, 'copy').mockImplementation(async (copy) => copy.create());
+    await expect(backupFiles.copyToCache(pickedFile.uri)).rejects.toThrow('Copied 0 of 7 B');
+  });
+
   test('reports the size of an oversized file without copying it', async () => {
     const copyFile = jest.spyOn(File.prototype, 'copy');
     expect(await backupFiles.pickFile(6)).toMatchObject({ size: 7 });

@@ -129,6 +129,7 @@ export function createFakeRepository() {
     readUnsavedClaim: async () => cloneValue(tables.unsavedClaim),
     writeUnsavedClaim: (unsavedClaim) => writeTables({ unsavedClaim }),
     deleteAllData: () => writeTables(createEmptyTables()),
+    checkIntegrity: async () => {},
     vacuumDatabase: async () => {},
 
     // The fake's backup is a single chunk, whose one row is all of its tables.

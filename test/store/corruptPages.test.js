@@ -1,8 +1,9 @@
 import { buildGeneratedSample } from '../../dev/samples/generatedSample.js';
 import { writeSample } from '../../dev/samples/writeSample.js';
 import { combineClaims } from '../../src/store/state.js';
+import { parseBackup } from '../support/backupText.js';
 import { TODAY } from '../support/builders.js';
-import { countPages, zeroPage } from '../support/damagedFiles.js';
+import { countPages, removeLastPage, zeroEachSector, zeroPage } from '../support/damagedFiles.js';
 import { BACKUP_2_BYTES, VERSION_1_BYTES } from '../support/fixtures.js';
 import { LIVE_NAME, startPhone } from '../support/phone.js';
 import { openSqlJsDatabase } from '../support/sqlJsDatabase.js';
@@ -115,4 +116,45 @@ describe.each([
       const allBytes = Buffer.concat([...directory.bytesByName.values()]);
       expect(intactClaims.filter(({ id }) => allBytes.includes(id))).toEqual([]);
     }));
+});
+
+test('Recover keeps the claims of a file whose end is cut off', async () => {
+  const { actions } = await startPhone({ fileBytes: removeLastPage(await buildSampleFile()) });
+  expect((await actions.findRecoverableRecords()).completeCount).toBeGreaterThan(0);
+});
+
+describe('with each sector zeroed in turn', () => {
+  let intactPhone;
+  let damagedFiles;
+
+  beforeAll(async () => {
+    const fileBytes = await buildSampleFile();
+    intactPhone = await startPhone({ fileBytes });
+    damagedFiles = zeroEachSector(fileBytes);
+  });
+
+  test('a backup holds every row or fails as corrupt', async () => {
+    const countRows = (bytes) => parseBackup(bytes).chunks.flatMap(({ values }) => values).length;
+    const intactCount = countRows(await intactPhone.createBackup());
+    const outcomes = new Set();
+    for (const fileBytes of damagedFiles) {
+      const phone = await startPhone({ fileBytes });
+      outcomes.add(await phone.createBackup().then(countRows, ({ code }) => code));
+    }
+    expect([intactCount, 'corrupt']).toEqual(expect.arrayContaining([...outcomes]));
+  });
+
+  test('Recover keeps every line or reports a loss', async () => {
+    const countLines = async (repository) =>
+      (await readAllClaims(repository)).flatMap(({ lineItems }) => lineItems).length;
+    const unreportedCounts = new Set();
+    for (const fileBytes of damagedFiles) {
+      const { actions, databaseFiles } = await startPhone({ fileBytes });
+      const report = await actions.findRecoverableRecords();
+      const namedCount = report.incompleteClaims.length + report.invalidClaims.length;
+      if (report.hasLostClaims || report.hasLostChildRows || namedCount > 0) continue;
+      unreportedCounts.add(await databaseFiles.openStagingDatabase(countLines));
+    }
+    expect([...unreportedCounts]).toEqual([await countLines(intactPhone.repository)]);
+  });
 });

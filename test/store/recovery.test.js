@@ -89,6 +89,11 @@ test('a restore over damage that was not yet seen keeps the file, not an undo co
   });
 });
 
+test('an inspection finds damage that was not yet seen', async () => {
+  const phone = await startEdited(BAD_ACTIVITY_SQL);
+  expect((await phone.inspectContent(BACKUP_1_BYTES)).phone).toBeNull();
+});
+
 describe('Recover', () => {
   test.each(['claims_by_status', 'sqlite_autoindex_claims_1', 'activity_entries_by_claim'])(
     'loses nothing if only the index %s is corrupt',

@@ -1,6 +1,7 @@
 import { openSqlJsDatabase } from './sqlJsDatabase.js';
 
 const PAGE_SIZE = 4096;
+const SECTOR_SIZE = 512;
 
 export const countPages = (fileBytes) => fileBytes.length / PAGE_SIZE;
 
@@ -8,6 +9,16 @@ export const countPages = (fileBytes) => fileBytes.length / PAGE_SIZE;
 export function zeroPage(fileBytes, pageNumber) {
   return Buffer.from(fileBytes).fill(0, (pageNumber - 1) * PAGE_SIZE, pageNumber * PAGE_SIZE);
 }
+
+/** Returns one file for each sector of the pages after the schema's, with that sector zeroed. */
+export function zeroEachSector(fileBytes) {
+  return Array.from({ length: (fileBytes.length - PAGE_SIZE) / SECTOR_SIZE }, (_, index) => {
+    const offset = PAGE_SIZE + index * SECTOR_SIZE;
+    return Buffer.from(fileBytes).fill(0, offset, offset + SECTOR_SIZE);
+  }).filter((damagedBytes) => !damagedBytes.equals(fileBytes));
+}
+
+export const removeLastPage = (fileBytes) => fileBytes.subarray(0, -PAGE_SIZE);
 
 /** Zeroes the root page of the table or index `name`. */
 export async function zeroRootPage(fileBytes, name) {

@@ -10,7 +10,10 @@ export default function useRestorePicker() {
   const { pickBackupFile } = useActions();
   const { reportFailure } = useToast();
   const { runAction } = useGuardedAction((error) =>
-    reportFailure(describeFailure('Couldn’t open that file.', error), error),
+    reportFailure(
+      describeFailure('Couldn’t open that file. If it is in the cloud, download it first.', error),
+      error,
+    ),
   );
 
   return () =>

@@ -41,6 +41,11 @@ function listLosses(report, { formatCount, formatQuantity }) {
       title: formatCount(incompleteClaims.length, 'incomplete claim'),
       text: `A date, line, charge or proof is lost, so the estimate may be wrong.\n${listClaimNames(incompleteClaims, formatQuantity)}`,
     },
+    report.hasLostChildRows && {
+      icon: 'alert-circle-outline',
+      title: 'Some lines, charges or proof can’t be read',
+      text: 'Any claim may be missing one. Check each estimate, or restore a backup.',
+    },
     report.hasLostActivity && {
       icon: 'time-outline',
       title: 'Some activity can’t be read',
@@ -54,6 +59,11 @@ function listLosses(report, { formatCount, formatQuantity }) {
   ].filter(Boolean);
 }
 
+function describeFoundClaims(report, losses) {
+  if (losses.length === 0) return 'Every claim can be read.';
+  return report.hasLostChildRows ? 'With what is left of them.' : 'Complete, with lines and proof.';
+}
+
 export default function RecoveryReport({ report }) {
   const numberFormat = useNumberFormat();
   const losses = listLosses(report, numberFormat);
@@ -65,9 +75,7 @@ export default function RecoveryReport({ report }) {
         <AppText variant="countdown" color={tones[tone].emphasis}>
           {numberFormat.formatCount(report.completeCount, 'claim')}
         </AppText>
-        <AppText variant="caption">
-          {losses.length > 0 ? 'Complete, with lines and proof.' : 'Every claim can be read.'}
-        </AppText>
+        <AppText variant="caption">{describeFoundClaims(report, losses)}</AppText>
       </SectionCard>
       {losses.length > 0 && (
         <SectionCard isFlush>

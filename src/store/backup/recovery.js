@@ -6,6 +6,12 @@ import { catchCorruption } from '../../utils/storageError.js';
 import { forEachClaimBatch } from '../validatedReads.js';
 import { scaleProgress } from './progress.js';
 
+const NO_SCHEMA_RESULT = {
+  errorByTable: { claims: true, settings: true },
+  incompleteClaimIds: new Set(),
+  shortTableNames: [],
+};
+
 /** Resolves to the result of `salvageTables`. */
 async function copyReadableRows({ repository, logError }, staging, onProgress) {
   let result;
@@ -34,23 +40,26 @@ async function repairSettings(staging) {
 
 /**
  * Resolves to a report: `completeCount`; `incompleteClaims`, which were repaired; `invalidClaims`,
- * which were dropped; and whether claims, activity or settings were otherwise lost.
+ * which were dropped; and whether claims, child rows, activity or settings were otherwise lost.
  */
 export async function salvageRecords(services, staging, onProgress) {
   const { generateId, getCurrentTime, logError } = services;
   const context = { generateId, now: getCurrentTime().toISOString() };
-  const { errorByTable, incompleteClaimIds } = await catchCorruption(
+  const { errorByTable, incompleteClaimIds, shortTableNames } = await catchCorruption(
     copyReadableRows(services, staging, scaleProgress(onProgress, 0, 0.6)),
-    // Not even the schema is readable.
-    { errorByTable: { claims: true, settings: true }, incompleteClaimIds: new Set() },
+    NO_SCHEMA_RESULT,
     logError,
   );
+  const hasLostClaims = Boolean(errorByTable.claims) || shortTableNames.includes('claims');
+  // The rows of a lost claim are missing from every other table too.
+  const isShort = (tableName) => !hasLostClaims && shortTableNames.includes(tableName);
   const report = {
     completeCount: 0,
     incompleteClaims: [],
     invalidClaims: [],
-    hasLostClaims: Boolean(errorByTable.claims),
-    hasLostActivity: Boolean(errorByTable.activity_entries),
+    hasLostClaims,
+    hasLostChildRows: ['line_items', 'adjustments', 'evidence_items'].some(isShort),
+    hasLostActivity: Boolean(errorByTable.activity_entries) || isShort('activity_entries'),
     hasLostSettings: (await repairSettings(staging)) || Boolean(errorByTable.settings),
   };
 

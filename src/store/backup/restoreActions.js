@@ -1,5 +1,6 @@
 import { countNewerVersions, summarizeVersions } from '../../domain/backupComparison.js';
 import { catchCorruption } from '../../utils/storageError.js';
+import { checkAllRecords } from '../validatedReads.js';
 import { MAX_FILE_BYTES } from './backupReader.js';
 import { ignoreProgress, scaleProgress } from './progress.js';
 import { checkBackupFile, loadBackupFile, stageBackupFile } from './stagedBackup.js';
@@ -10,31 +11,32 @@ export function createRestoreActions(services) {
   const { store, repository, backupFiles, logError, reportDamage } = services;
   const { enqueueFileTask, replaceRecords, swapInStagingDatabase } = services;
 
-  /** Resolves to null if the phone's records are damaged, and so cannot be compared. */
-  async function readPhoneVersions() {
+  async function readCheckedVersions(onProgress) {
+    await repository.checkIntegrity();
+    await checkAllRecords(repository, onProgress);
+    return repository.readClaimVersions();
+  }
+
+  /** Resolves to null if the phone's records are damaged, so that no undo copy of them is promised. */
+  async function readPhoneVersions(onProgress) {
     if (store.getState().isDamaged) return null;
-    return catchCorruption(repository.readClaimVersions(), null, reportDamage);
+    return catchCorruption(readCheckedVersions(onProgress), null, reportDamage);
   }
 
   async function replaceTables(file, onProgress) {
-    const undoUri = await keepUndoCopy(services, scaleProgress(onProgress, 0, 0.5));
+    const undoUri = await keepUndoCopy(services, scaleProgress(onProgress, 0, 0.4));
     try {
-      await loadBackupFile(services, repository, file, scaleProgress(onProgress, 0.5, 1));
+      await loadBackupFile(services, repository, file, scaleProgress(onProgress, 0.4, 1));
     } catch (error) {
       await backupFiles.removeFile(undoUri).catch(logError);
       throw error;
     }
   }
 
-  async function restoreFile(file, onProgress) {
-    if (!store.getState().isDamaged) {
-      await catchCorruption(replaceTables(file, onProgress), null, reportDamage);
-    }
-    // Damaged tables can be neither copied nor dropped, so the file itself is kept and replaced.
-    if (store.getState().isDamaged) {
-      await stageBackupFile(services, file, onProgress);
-      await swapInStagingDatabase();
-    }
+  /** Damaged tables can be neither copied nor dropped, so the file itself is kept and replaced. */
+  async function replaceDamagedFile(file, onProgress) {
+    await stageBackupFile(services, file, onProgress);
+    await swapInStagingDatabase();
   }
 
   return {
@@ -47,9 +49,9 @@ export function createRestoreActions(services) {
      */
     inspectBackup: (file, onProgress = ignoreProgress) =>
       enqueueFileTask(async () => {
-        const content = await checkBackupFile(services, file, onProgress);
+        const content = await checkBackupFile(services, file, scaleProgress(onProgress, 0, 0.7));
         const { versions, startupData } = content;
-        const phoneVersions = await readPhoneVersions();
+        const phoneVersions = await readPhoneVersions(scaleProgress(onProgress, 0.7, 1));
         return {
           file: { ...file, checksum: content.checksum },
           createdAt: content.createdAt,
@@ -65,7 +67,11 @@ export function createRestoreActions(services) {
       }),
 
     /** The new state was read during the inspection, so nothing can fail after the commit. */
-    restoreBackup: ({ file, startupData }, onProgress = ignoreProgress) =>
-      enqueueFileTask(() => replaceRecords(() => restoreFile(file, onProgress), startupData)),
+    restoreBackup({ file, phone, startupData }, onProgress = ignoreProgress) {
+      const restoreFile = phone ? replaceTables : replaceDamagedFile;
+      return enqueueFileTask(() =>
+        replaceRecords(() => restoreFile(file, onProgress), startupData),
+      );
+    },
   };
 }

@@ -1,6 +1,5 @@
 // An undo copy is a private backup of the records that a restore replaced.
 import { compareText } from '../../utils/text.js';
-import { checkAllRecords } from '../validatedReads.js';
 import { readChecksum } from './backupReader.js';
 import { writeBackupFile } from './backupWriter.js';
 import { scaleProgress } from './progress.js';
@@ -9,19 +8,18 @@ export const UNDO_DAYS = 7;
 const DAY_MS = 86_400_000;
 
 /**
- * Resolves to the copy's URI, or rejects as corrupt if the copy could not be restored. It is written
- * in the cache and then moved, so that a partial file is never listed.
+ * Resolves to the copy's URI. It is written in the cache and then moved, so that a partial file is
+ * never listed.
  */
 export async function keepUndoCopy(services, onProgress) {
-  const { repository, backupFiles, getCurrentTime, generateId } = services;
-  await checkAllRecords(repository, scaleProgress(onProgress, 0, 0.4));
+  const { backupFiles, getCurrentTime, generateId } = services;
   const now = getCurrentTime();
   const file = await writeBackupFile(services, {
     uri: await backupFiles.createFile('working', `${now.getTime()}-${generateId()}.jsonl`),
     createdAt: now.toISOString(),
-    onProgress: scaleProgress(onProgress, 0.4, 0.8),
+    onProgress: scaleProgress(onProgress, 0, 0.7),
   });
-  await readChecksum(services, file, scaleProgress(onProgress, 0.8, 1));
+  await readChecksum(services, file, scaleProgress(onProgress, 0.7, 1));
   return backupFiles.moveFile(file.uri, 'undo');
 }
 
