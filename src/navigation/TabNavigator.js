@@ -15,13 +15,14 @@ const ICON_BY_ROUTE = { Board: 'speedometer', Claims: 'file-tray-full', Settings
 function renderTabButton({
   'aria-label': label,
   'aria-selected': isSelected,
+  role,
   onPress,
   style,
   children,
 }) {
   return (
     <TouchTarget
-      role="tab"
+      role={role}
       label={label}
       aria-selected={isSelected}
       onPress={onPress}

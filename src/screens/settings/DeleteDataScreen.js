@@ -23,7 +23,10 @@ export default function DeleteDataScreen({ navigation }) {
   const form = useForm({ defaultValues: { confirmation: '' } });
   const confirmation = useWatch({ control: form.control, name: 'confirmation' });
   const { runAction, isBusy } = useGuardedAction((error) =>
-    reportFailure('Couldn’t delete. Your records are unchanged. Try again.', error),
+    reportFailure(
+      'Couldn’t delete. Your claims are unchanged, but undo copies may be gone. Try again.',
+      error,
+    ),
   );
   usePreventRemove(isBusy, () => {});
 
