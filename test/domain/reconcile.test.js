@@ -120,3 +120,11 @@ test('the photo requirement is not logged as an edit', () => {
   const { activityEntries } = reconcileChange(buildTestClaim({ type: 'short' }), removeFirstLine);
   expect(activityEntries.map(({ detail }) => detail)).toEqual(['Line deleted: Carton']);
 });
+
+test('a filing date of today is logged if the status stays', () => {
+  const claim = buildTestClaim({ status: 'acknowledged', filedAt: null });
+  const { activityEntries } = reconcileChange(claim, assignFields({ filedAt: NOW }));
+  expect(activityEntries.map(({ detail }) => detail)).toEqual([
+    expect.stringMatching(/^Filing date/),
+  ]);
+});

@@ -1,4 +1,8 @@
-import { findUncountedUnits, isSameProduct } from '../../src/domain/uncountedUnits.js';
+import {
+  findUncountedUnits,
+  isSameProduct,
+  isShortageRepeated,
+} from '../../src/domain/uncountedUnits.js';
 import { buildLine } from '../support/builders.js';
 
 const DAMAGED_LINE = buildLine({ qtyShipped: 100, qtyReceived: 90, qtyRejected: 5 });
@@ -43,4 +47,13 @@ describe('findUncountedUnits', () => {
     const partner = buildLine({ condition: 'short', count: 10 });
     expect(findUncountedUnits(DAMAGED_LINE, [DAMAGED_LINE, partner])).toBeNull();
   });
+});
+
+test.each([
+  [false, true],
+  [true, false],
+])('beside a combined line with resolved %s, isShortageRepeated is %s', (resolved, expected) => {
+  const shortLine = buildLine({ condition: 'short' });
+  const combinedLine = { ...DAMAGED_LINE, includesShortage: true, resolved };
+  expect(isShortageRepeated(shortLine, [shortLine, combinedLine])).toBe(expected);
 });

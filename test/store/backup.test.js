@@ -1,6 +1,7 @@
 import { EMPTY_BACKUP_STATE } from '../../src/domain/backupReminder.js';
 import { encodeBackup, parseBackup } from '../support/backupText.js';
 import { buildTestClaim, HEADER_FIELDS, NOW } from '../support/builders.js';
+import { BACKUP_2_BYTES } from '../support/fixtures.js';
 import { LIVE_NAME, startPhone } from '../support/phone.js';
 
 const LATER = '2027-01-12T15:00:00.000Z';
@@ -85,6 +86,14 @@ describe('saving', () => {
     });
     await expect(actions.saveBackup('saved')).rejects.toMatchObject({ code: 'truncated' });
     expect(listFileNames()).toEqual([LIVE_NAME]);
+  });
+
+  test('removes a saved file that reads back as another backup', async () => {
+    jest.spyOn(phone.backupFiles, 'saveFile').mockImplementation(async () => {
+      phone.backupFiles.bytesByUri.set('saved/other', BACKUP_2_BYTES);
+      return 'saved/other';
+    });
+    await expect(actions.saveBackup('saved')).rejects.toMatchObject({ code: 'modified' });
   });
 
   test('rejects as corrupt, with no file, if a record would not restore', async () => {
