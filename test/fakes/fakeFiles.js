@@ -58,7 +58,11 @@ export function createFakeFileDependencies(createRepository = createFakeReposito
     hashText,
     backupFiles: createFakeBackupFiles(),
     databaseFiles: {
-      buildStagingDatabase: async (task) => task(createRepository()),
+      buildStagingDatabase(task) {
+        const staging = createRepository();
+        // sql.js frees a database's memory only when it is closed.
+        return task(staging).finally(() => staging.closeDatabase?.());
+      },
       removeStagingDatabase: async () => {},
       removeOtherDatabases: async () => {},
       listDamagedFiles: async () => [],
