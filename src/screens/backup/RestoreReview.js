@@ -10,8 +10,9 @@ import { joinText } from '../../utils/text.js';
 import ComparisonTable from './ComparisonTable.js';
 import formatBackupTime from './formatBackupTime.js';
 
-// In points at normal text size. A narrower screen scrolls, so there the warning precedes the table.
+// In points at normal text size. A smaller screen scrolls, so there the warning precedes the table.
 const MIN_FULL_WIDTH = 360;
+const MIN_FULL_HEIGHT = 600;
 
 const REPLACEMENT_TITLE = 'Restoring replaces everything on this phone.';
 
@@ -46,8 +47,9 @@ function describeEffect(phone, formatCount) {
 /** What a checked backup holds, beside what it would replace. */
 export default function RestoreReview({ inspection: { createdAt, backup, phone } }) {
   const { formatCount } = useNumberFormat();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_FULL_WIDTH;
+  const isScrolling = isNarrow || height / fontScale < MIN_FULL_HEIGHT;
   const warning = <NoticeBanner {...describeEffect(phone, formatCount)} />;
   return (
     <>
@@ -58,9 +60,9 @@ export default function RestoreReview({ inspection: { createdAt, backup, phone }
           subtitle={joinText([formatBackupTime(createdAt), backup.settings.companyName])}
         />
       </SectionCard>
-      {isNarrow && warning}
+      {isScrolling && warning}
       <ComparisonTable backup={backup} phone={phone} isStacked={isNarrow} />
-      {!isNarrow && warning}
+      {!isScrolling && warning}
     </>
   );
 }
