@@ -7,7 +7,7 @@ import { isActive } from '../domain/status.js';
 import { findRecord, removeRecord, upsertRecord } from '../utils/records.js';
 
 /** The state of an open, empty database. Each status is `loading`, `loaded` or `failed`. */
-export const EMPTY_STATE = {
+const EMPTY_STATE = {
   startupStatus: 'loaded',
   startupErrorCode: null,
   historyStatus: 'loaded',

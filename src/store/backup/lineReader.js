@@ -1,6 +1,6 @@
 import { BackupFileError } from './backupFileError.js';
 
-export const MAX_LINE_BYTES = 16 * 2 ** 20;
+const MAX_LINE_BYTES = 16 * 2 ** 20;
 const SCAN_BLOCK_BYTES = 64 * 2 ** 10;
 const LINE_FEED = 0x0a;
 
