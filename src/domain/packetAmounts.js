@@ -8,8 +8,8 @@ import {
   calculateEstimatedValue,
   calculateSubtotal,
   getUnresolvedLines,
-  hasExcessCredit,
   hasOverride,
+  isEstimateHeldAtZero,
   listCountedUnits,
 } from './value.js';
 
@@ -60,14 +60,13 @@ export function buildTotalSection(claim, currency) {
   const createAmountRow = (label, amountMinor) =>
     createFieldRow(label, formatMoney(amountMinor, currency));
   const hasSubtotal = hasOverride(claim) || claim.adjustments.length > 0;
-  const isHeldAtZero = !hasOverride(claim) && hasExcessCredit(claim);
 
   return createSection('Total', [
     [
       hasSubtotal && createAmountRow('Lines subtotal', calculateSubtotal(claim)),
       ...claim.adjustments.map(({ label, amountMinor }) => createAmountRow(label, amountMinor)),
       buildTotalRow(claim, currency),
-      isHeldAtZero && createRow('Credits exceed the other amounts, so the total is held at zero.'),
+      isEstimateHeldAtZero(claim) && createRow('Credits exceed the other amounts, so the total is held at zero.'),
     ],
   ]);
 }

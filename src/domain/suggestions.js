@@ -1,4 +1,5 @@
 // What the claim editor takes from earlier claims.
+import { selectFirstItems } from '../utils/selection.js';
 import { getClaimKeys } from './claimKeys.js';
 import { MAX_SINGLE_LINE_LENGTH } from './limits.js';
 import { getNameKey, getNumberKey } from './matching.js';
@@ -52,17 +53,9 @@ export function buildSuggestionIndex(claims) {
   return { claimKeys, recentClaimKeys };
 }
 
-/** Returns the `MAX_SUGGESTION_COUNT` most recent `values`, without sorting all of them. */
 function selectLatestValues(values) {
-  const latestValues = [];
-  values.forEach((value) => {
-    const lastValue = latestValues[MAX_SUGGESTION_COUNT - 1];
-    if (lastValue && value.createdTime <= lastValue.createdTime) return;
-    latestValues.push(value);
-    latestValues.sort((left, right) => right.createdTime - left.createdTime);
-    latestValues.splice(MAX_SUGGESTION_COUNT);
-  });
-  return latestValues;
+  const compareByRecency = (left, right) => right.createdTime - left.createdTime;
+  return selectFirstItems(values, MAX_SUGGESTION_COUNT, compareByRecency);
 }
 
 /**
