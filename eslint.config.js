@@ -71,6 +71,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],

@@ -21,8 +21,9 @@ export { useToast };
 /** Tells a rule's refusal and a storage failure from a programming error. */
 export function describeError(error) {
   if (error instanceof RuleError) return error.userMessage;
-  if (!(error instanceof StorageError))
+  if (!(error instanceof StorageError)) {
     return 'Something went wrong in Dockslip. Check the claim before you go on.';
+  }
   return STORAGE_MESSAGES[error.code] ?? 'Couldn’t save. Nothing was changed. Try again.';
 }
 

@@ -66,7 +66,8 @@ export function buildTotalSection(claim, currency) {
       hasSubtotal && createAmountRow('Lines subtotal', calculateSubtotal(claim)),
       ...claim.adjustments.map(({ label, amountMinor }) => createAmountRow(label, amountMinor)),
       buildTotalRow(claim, currency),
-      isEstimateHeldAtZero(claim) && createRow('Credits exceed the other amounts, so the total is held at zero.'),
+      isEstimateHeldAtZero(claim) &&
+        createRow('Credits exceed the other amounts, so the total is held at zero.'),
     ],
   ]);
 }

@@ -27,8 +27,9 @@ function revertChildRecords(latestClaim, arrayName, { previousClaim, claim }) {
   const { added, updated, removed } = diffRecords(previousClaim[arrayName], claim[arrayName]);
   let records = latestClaim[arrayName];
   for (const record of [...added, ...updated.map(({ current }) => current)]) {
-    if (!isUnmodified(record, findRecord(records, record.id)))
+    if (!isUnmodified(record, findRecord(records, record.id))) {
       throw new RuleError('editedSince', { id: record.id });
+    }
     records = removeRecord(records, record.id);
   }
   return [...updated.map(({ previous }) => previous), ...removed].reduce(

@@ -158,8 +158,9 @@ describe('for any quantities and condition', () => {
   function countUnits(lines) {
     const counts = { missingCount: 0, rejectedCount: 0 };
     for (const { condition, includesShortage, qtyShipped, qtyReceived, qtyRejected } of lines) {
-      if (condition === 'short' || includesShortage)
+      if (condition === 'short' || includesShortage) {
         counts.missingCount += qtyShipped - qtyReceived;
+      }
       if (condition !== 'short') counts.rejectedCount += qtyRejected;
     }
     return counts;

@@ -54,8 +54,9 @@ test('any text in any text field round-trips', async () => {
   await phone.restoreContent(BACKUP_2_BYTES);
 
   async function checkRoundTrip(texts) {
-    for (const [index, sql] of updates.entries())
+    for (const [index, sql] of updates.entries()) {
       phone.getDatabase().selectRows(sql, [texts[index]]);
+    }
     await otherPhone.restoreContent(await phone.createBackup());
     expect(await otherPhone.readRecords()).toEqual(await phone.readRecords());
   }

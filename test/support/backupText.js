@@ -15,8 +15,9 @@ export function encodeBackup({ header, chunks }) {
   const lines = records.map((record) => JSON.stringify(record));
   const addLine = (hash, line) => createHash('sha256').update(hash).update(line).digest('hex');
   const rowCounts = {};
-  for (const { table, values } of chunks)
+  for (const { table, values } of chunks) {
     rowCounts[table] = (rowCounts[table] ?? 0) + values.length;
+  }
   const trailer = { line: lines.length + 1, rowCounts, sha256: lines.reduce(addLine, '') };
   return `${[...lines, JSON.stringify(trailer)].join('\n')}\n`;
 }

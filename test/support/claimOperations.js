@@ -68,8 +68,9 @@ export const noValue = fc.constant(null);
 /** Makes the claim Ready, which a random walk would seldom do. */
 async function completeClaim(actions, { claim }, lineFields) {
   let { evidenceItems } = claim;
-  if (claim.lineItems.length === 0)
+  if (claim.lineItems.length === 0) {
     ({ evidenceItems } = await actions.addLineItem(claim.id, lineFields));
+  }
   for (const { id } of evidenceItems.filter(({ required }) => required)) {
     await actions.updateEvidenceItem(claim.id, id, { state: 'have' });
   }

@@ -43,8 +43,9 @@ export default function useBackupDelivery() {
     const backup = await runTask(actions.prepareBackup);
     if (!backup) return;
     await actions.shareBackup(backup);
-    if (await requestConfirmation(ARRIVAL_DIALOG))
+    if (await requestConfirmation(ARRIVAL_DIALOG)) {
       await recordBackup(backup, 'Backup date updated');
+    }
   }
 
   return {

@@ -17,8 +17,9 @@ import LineItemsSection from './LineItemsSection.js';
 import NextActionSection from './NextActionSection.js';
 
 function listSectionNames(claim) {
-  if (isPreparing(claim))
+  if (isPreparing(claim)) {
     return ['lines', 'evidence', 'markReady', 'nextAction', 'details', 'activity'];
+  }
   if (canFollowUp(claim)) return ['nextAction', 'activity', 'lines', 'evidence', 'details'];
   return ['lines', 'nextAction', 'activity', 'evidence', 'details'];
 }

@@ -36,8 +36,9 @@ function describeStage(claim, { today, riskThresholdDays, formatMoney }) {
       ? describeEvent('Filed', claim.filedAt, today)
       : { label: 'Filed on', ...UNRECORDED };
   }
-  if (claim.status !== 'paid')
+  if (claim.status !== 'paid') {
     return describeEvent(STATUS_LABELS[claim.status], claim.closedAt, today);
+  }
   if (claim.amountReceivedMinor === null) return { label: 'Received', ...UNRECORDED };
   return {
     label: 'Received',

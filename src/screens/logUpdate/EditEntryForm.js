@@ -23,8 +23,9 @@ export default function EditEntryForm({ claim, entry }) {
 
   async function saveEntry(fields) {
     const update = buildLogUpdate(fields, getCurrentTime().toISOString(), entry);
-    if (update.note.detail !== entry.detail || update.note.at !== entry.at)
+    if (update.note.detail !== entry.detail || update.note.at !== entry.at) {
       await logUpdate(claim.id, update);
+    }
     closeEditor();
   }
 

@@ -18,8 +18,9 @@ async function assertBackupPrefix(backupFiles, { uri, size }) {
     throw new BackupFileError('fileTooLarge', `File size ${size} exceeds ${MAX_FILE_BYTES} B`);
   }
   const prefix = new TextDecoder().decode(await backupFiles.readBytes(uri, 0, PREFIX_BYTES)).trim();
-  if (prefix === '' && size <= PREFIX_BYTES)
+  if (prefix === '' && size <= PREFIX_BYTES) {
     throw new BackupFileError('empty', 'The file is blank');
+  }
   if (prefix !== '' && HEADER_START.startsWith(prefix.slice(0, HEADER_START.length))) return;
   if (LATER_LINE_PATTERN.test(prefix)) {
     throw new BackupFileError('lineOrder', 'Line 1 is not the header');

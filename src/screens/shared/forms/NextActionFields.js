@@ -32,8 +32,9 @@ function DateChips({ form, onDateChosen }) {
 /** "None" clears the text as well as the date. A date fills an empty text with `defaultAction`. */
 export default function NextActionFields({ form, nextName, defaultAction = '' }) {
   function fillEmptyAction() {
-    if (form.getValues('nextAction') === '')
+    if (form.getValues('nextAction') === '') {
       form.setValue('nextAction', defaultAction, { shouldDirty: true });
+    }
   }
 
   return (
