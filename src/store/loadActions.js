@@ -115,6 +115,10 @@ export function createLoadActions({ store, repository, enqueueAction, logError, 
       await historyLoad.promise;
     },
 
+    /** Finds damage that hides rows without failing a read, and so would lower an estimate. */
+    checkIntegrity: () =>
+      catchCorruption(repository.checkIntegrity(), null, reportDamage).catch(logError),
+
     /** Fills the active claims' caches over many short tasks, ahead of the first search or sort. */
     async prepareActiveClaims() {
       const { activeClaims } = store.getState();

@@ -1,5 +1,5 @@
 import { StorageError } from '../../src/utils/storageError.js';
-import { editFile, zeroPage, zeroRootPage } from '../support/damagedFiles.js';
+import { editFile, zeroFirstRows, zeroPage, zeroRootPage } from '../support/damagedFiles.js';
 import { BACKUP_2_BYTES, VERSION_2_BYTES } from '../support/fixtures.js';
 import { launchOnSqlite } from '../support/launchApp.js';
 import { LIVE_NAME } from '../support/phone.js';
@@ -84,6 +84,19 @@ describe('with an invalid claim in the history', () => {
   test('the list’s notice leads to recovery', async () => {
     await tapControls('Claims', 'Recover', RECOVER_TITLE, 'Keep Incomplete Too');
     expectText('2 claims recovered');
+  });
+});
+
+describe('with lines that a damaged page hides without an error', () => {
+  beforeEach(async () => launchOnFile(await zeroFirstRows(VERSION_2_BYTES, 'line_items')));
+
+  test('the Board reports the damage', () => {
+    expectText('The records file is damaged.');
+  });
+
+  test('Recover says that lines are lost', async () => {
+    await tapControls('Recover', RECOVER_TITLE);
+    expectText('Some lines, charges or proof can’t be read');
   });
 });
 

@@ -20,11 +20,21 @@ export function zeroEachSector(fileBytes) {
 
 export const removeLastPage = (fileBytes) => fileBytes.subarray(0, -PAGE_SIZE);
 
+async function findRootPage(fileBytes, name) {
+  const database = await openSqlJsDatabase(fileBytes);
+  return database.selectRows('SELECT rootpage FROM sqlite_schema WHERE name = ?', [name])[0]
+    .rootpage;
+}
+
 /** Zeroes the root page of the table or index `name`. */
 export async function zeroRootPage(fileBytes, name) {
-  const database = await openSqlJsDatabase(fileBytes);
-  const sql = 'SELECT rootpage FROM sqlite_schema WHERE name = ?';
-  return zeroPage(fileBytes, database.selectRows(sql, [name])[0].rootpage);
+  return zeroPage(fileBytes, await findRootPage(fileBytes, name));
+}
+
+/** Zeroes the last sector of the root page of `name`, which holds a small table's first rows. */
+export async function zeroFirstRows(fileBytes, name) {
+  const endOffset = (await findRootPage(fileBytes, name)) * PAGE_SIZE;
+  return Buffer.from(fileBytes).fill(0, endOffset - SECTOR_SIZE, endOffset);
 }
 
 /** Returns the content of the file after `sql` has run on it. */

@@ -7,7 +7,7 @@ export default function DamageNotice() {
     <NoticeBanner
       tone="danger"
       title="The records file is damaged."
-      message="The claims that you see still work. Recover them, so that you can back up again."
+      message="Some records may be missing. Recover the rest, so that you can back up again."
       actionTitle="Recover"
       onAction={openRecovery}
     />

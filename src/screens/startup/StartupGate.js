@@ -34,7 +34,7 @@ function useIsOnboarded(hasReplacedRecords) {
  */
 export default function StartupGate({ Navigator }) {
   const { hideSplashScreen, logError } = useDependencies();
-  const { loadHistory, prepareActiveClaims, removeUnusedFiles } = useActions();
+  const { checkIntegrity, loadHistory, prepareActiveClaims, removeUnusedFiles } = useActions();
   const startupStatus = useStoreValue((state) => state.startupStatus);
   const needsRecovery = useStoreValue(
     (state) => state.startupStatus === 'failed' && state.isDamaged,
@@ -58,9 +58,17 @@ export default function StartupGate({ Navigator }) {
   useEffect(() => {
     if (!isStarted) return;
     prepareActiveClaims();
+    checkIntegrity();
     loadHistory();
     removeUnusedFiles();
-  }, [isStarted, databaseRevision, prepareActiveClaims, loadHistory, removeUnusedFiles]);
+  }, [
+    isStarted,
+    databaseRevision,
+    prepareActiveClaims,
+    checkIntegrity,
+    loadHistory,
+    removeUnusedFiles,
+  ]);
 
   if (isLoading) {
     return (
