@@ -134,8 +134,6 @@ export function createClaimActions(services) {
 
     undoChange: (change) => changeClaim(change.claim.id, (claim) => revertChange(claim, change)),
 
-    addLineItem: createAddAction(lineItems.addLineItem),
-    updateLineItem: createEditAction(lineItems.updateLineItem),
     removeLineItem: createUndoableAction(lineItems.removeLineItem),
 
     /** Writes a line, which is new without `lineItemId`, in place of the lines `removedIds`. */

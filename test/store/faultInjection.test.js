@@ -20,8 +20,12 @@ const ARGUMENTS_BY_OPERATION = [
   ['setStatus', claim.id, 'paid'],
   ['duplicateClaim', claim.id],
   ['deleteClaim', claim.id],
-  ['addLineItem', claim.id, buildLine({})],
-  ['updateLineItem', claim.id, lineItem.id, { resolved: true }],
+  ['replaceLineItems', claim.id, { fields: buildLine({}), removedIds: [] }],
+  [
+    'replaceLineItems',
+    claim.id,
+    { lineItemId: lineItem.id, fields: { resolved: true }, removedIds: [] },
+  ],
   ['removeLineItem', claim.id, lineItem.id],
   ['replaceLineItems', claim.id, { fields: buildLine({}), removedIds: [lineItem.id] }],
   [

@@ -65,11 +65,16 @@ const claimFields = fc.oneof(
 );
 export const noValue = fc.constant(null);
 
+/** Adds a line, or updates the line `lineItemId`. Resolves to the saved claim. */
+async function saveLine(actions, claim, fields, lineItemId) {
+  return (await actions.replaceLineItems(claim.id, { lineItemId, fields, removedIds: [] })).claim;
+}
+
 /** Makes the claim Ready, which a random walk would seldom do. */
 async function completeClaim(actions, { claim }, lineFields) {
   let { evidenceItems } = claim;
   if (claim.lineItems.length === 0) {
-    ({ evidenceItems } = await actions.addLineItem(claim.id, lineFields));
+    ({ evidenceItems } = await saveLine(actions, claim, lineFields));
   }
   for (const { id } of evidenceItems.filter(({ required }) => required)) {
     await actions.updateEvidenceItem(claim.id, id, { state: 'have' });
@@ -80,7 +85,7 @@ async function completeClaim(actions, { claim }, lineFields) {
 /** Adds another line between the deletion and its Undo. */
 async function removeLineAndUndo(actions, { claim, lineItem }, lineFields) {
   const change = await actions.removeLineItem(claim.id, lineItem?.id);
-  await actions.addLineItem(claim.id, lineFields);
+  await saveLine(actions, claim, lineFields);
   await actions.undoChange(change);
 }
 
@@ -115,12 +120,12 @@ export const CLAIM_OPERATIONS = {
   completeClaim: [10, line, completeClaim],
   duplicateClaim: [2, noValue, (actions, { claim }) => actions.duplicateClaim(claim.id)],
   deleteClaim: [3, noValue, (actions, { claim }) => actions.deleteClaim(claim.id)],
-  addLineItem: [8, line, (actions, { claim }, fields) => actions.addLineItem(claim.id, fields)],
+  addLineItem: [8, line, (actions, { claim }, fields) => saveLine(actions, claim, fields)],
   updateLineItem: [
     4,
     line,
     (actions, { claim, lineItem }, fields) =>
-      actions.updateLineItem(claim.id, lineItem?.id, fields),
+      saveLine(actions, claim, fields, lineItem?.id ?? 'missing'),
   ],
   removeLineItem: [
     6,
