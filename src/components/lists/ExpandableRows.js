@@ -5,20 +5,14 @@ import RowGroup from './RowGroup.js';
 
 /**
  * Shows the first `collapsedCount` rows and a control for the rest. `renderRow` returns a keyed
- * element. With `expandsOnGrowth`, adding an item expands the list, so that the item is visible.
+ * element. Adding an item expands the list, so that the item is visible.
  */
-export default function ExpandableRows({
-  name,
-  items,
-  renderRow,
-  collapsedCount = 5,
-  expandsOnGrowth = false,
-}) {
+export default function ExpandableRows({ name, items, renderRow, collapsedCount }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const [previousCount, setPreviousCount] = useState(items.length);
   if (items.length !== previousCount) {
     setPreviousCount(items.length);
-    if (expandsOnGrowth && items.length > previousCount) setIsExpanded(true);
+    if (items.length > previousCount) setIsExpanded(true);
   }
 
   const toggleTitle = isExpanded ? 'Show fewer' : `Show all ${formatInteger(items.length)}`;

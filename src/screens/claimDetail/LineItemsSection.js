@@ -59,7 +59,6 @@ function LineItemsSection({ claimId, lineItems, adjustments }) {
             name="Line items"
             items={lineItems}
             collapsedCount={COLLAPSED_LINE_COUNT}
-            expandsOnGrowth
             renderRow={renderLine}
           />
         )}
