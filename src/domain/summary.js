@@ -1,9 +1,9 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import { addCalendarDays, convertToLocalNoon } from '../utils/calendarDate.js';
 import { compareText } from '../utils/text.js';
+import { getClaimKeys } from './claimKeys.js';
 import { getNameKey } from './matching.js';
 import { isClosed, isWaiting } from './status.js';
-import { calculateEstimatedValue } from './value.js';
 
 /** The last day since filing of each age group but the oldest. */
 const AGE_LIMIT_DAYS = [30, 60, 120];
@@ -134,7 +134,7 @@ export function buildSummary(claims, period, today) {
   const closed = createClosedAccumulator(period);
   const carriers = createCarrierAccumulator(period);
   for (const claim of claims) {
-    const valueMinor = calculateEstimatedValue(claim);
+    const { valueMinor } = getClaimKeys(claim);
     (isClosed(claim) ? closed : outstanding).addClaim(claim, valueMinor);
     carriers.addClaim(claim, valueMinor);
   }
